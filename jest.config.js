@@ -1,0 +1,56 @@
+// Packages that publish ES modules or untranspiled source.
+const TRANSPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  'mediabunny',
+  '@mediabunny',
+  '@audio',
+  'react-redux',
+  '@reduxjs',
+  'immer',
+];
+
+const sharedOptions = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/dev/package.json'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${TRANSPILED_PACKAGES.join('|')}))`,
+    '/node_modules/@react-native/babel-preset/',
+  ],
+};
+
+// Tests that load React Native. They run once for each platform.
+const PLATFORM_TESTS = [
+  '<rootDir>/tests/acceptance/**/*.test.{ts,tsx}',
+  '<rootDir>/src/services/native/**/*.test.{ts,tsx}',
+  '<rootDir>/src/utils/format.test.ts',
+];
+
+const createPlatformProject = (platform) => ({
+  ...sharedOptions,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: PLATFORM_TESTS,
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/tests/support/setUpPlatform.ts'],
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: [
+        '<rootDir>/{src,tests}/**/*.test.ts',
+        ...PLATFORM_TESTS.map((glob) => `!${glob}`),
+      ],
+    },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+};

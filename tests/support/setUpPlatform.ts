@@ -1,0 +1,2 @@
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('expo-symbols', () => ({ SymbolView: () => null }));
