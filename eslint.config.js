@@ -19,7 +19,7 @@ const importZones = [
     message: 'Imports point from app/ toward src/domain/. See docs/architecture.md.',
   })),
   {
-    target: ['app', 'src/AppRoot.tsx', ...LAYERS.flat().filter((path) => path !== 'src/services')],
+    target: ['src/AppRoot.tsx', ...LAYERS.flat().filter((path) => path !== 'src/services')],
     from: 'src/services/native',
     message: 'Only index.ts imports the native adapters. Use the Services object.',
   },
