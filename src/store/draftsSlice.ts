@@ -1,0 +1,60 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import { compareStrings } from '@/domain/entryOrder';
+import type { Clip, EntryLabels } from '@/domain/types';
+import type { StoredDraft } from '@/storage/paths';
+
+import { diaryChanged } from './diarySlice';
+
+export type DraftsState = {
+  /** Most recently created first. */
+  drafts: StoredDraft[];
+  labelsByDraftId: Record<string, Partial<EntryLabels> | undefined>;
+  clipsByDraftId: Record<string, Clip | undefined>;
+};
+
+const initialState: DraftsState = { drafts: [], labelsByDraftId: {}, clipsByDraftId: {} };
+
+const draftsSlice = createSlice({
+  name: 'drafts',
+  initialState,
+  reducers: {
+    draftsListed(state, { payload: drafts }: PayloadAction<StoredDraft[]>) {
+      state.drafts = drafts
+        .map((draft) => state.drafts.find(({ id }) => id === draft.id) ?? draft)
+        .sort((left, right) => compareStrings(right.createdAt, left.createdAt));
+    },
+    draftAdded(state, { payload: draft }: PayloadAction<StoredDraft>) {
+      state.drafts.unshift(draft);
+    },
+    draftRemoved(state, { payload: draftId }: PayloadAction<string>) {
+      state.drafts = state.drafts.filter(({ id }) => id !== draftId);
+      delete state.labelsByDraftId[draftId];
+      delete state.clipsByDraftId[draftId];
+    },
+    draftLabelsChanged(
+      state,
+      { payload }: PayloadAction<{ draftId: string; labels: Partial<EntryLabels> }>,
+    ) {
+      const { draftId, labels } = payload;
+      state.labelsByDraftId[draftId] = { ...state.labelsByDraftId[draftId], ...labels };
+    },
+    draftClipChanged(state, { payload }: PayloadAction<{ draftId: string; clip?: Clip }>) {
+      state.clipsByDraftId[payload.draftId] = payload.clip;
+    },
+  },
+  extraReducers: (builder) => {
+    // A draft's labels must not keep a cat or a label that was deleted.
+    builder.addCase(diaryChanged, (state, { payload: { cats, meanings } }) => {
+      for (const labels of Object.values(state.labelsByDraftId)) {
+        if (!labels) continue;
+        if (!cats.some(({ id }) => id === labels.catId)) delete labels.catId;
+        if (!meanings.some(({ id }) => id === labels.meaningId)) delete labels.meaningId;
+      }
+    });
+  },
+});
+
+export const draftsReducer = draftsSlice.reducer;
+export const { draftsListed, draftAdded, draftRemoved, draftLabelsChanged, draftClipChanged } =
+  draftsSlice.actions;
