@@ -1,7 +1,7 @@
 import type { Recorder, Recording } from '@/services/types';
 
-import { createAudioFile } from '../media/createMediaFile';
 import { type FakeFileSystem, RECORDER_CACHE_DIRECTORY } from './FakeFileSystem';
+import { createAudioFile } from '../media/createMediaFile';
 
 /** Elapsed time comes from `Date.now`, so Jest's fake timers drive it. */
 export class FakeRecorder implements Recorder {

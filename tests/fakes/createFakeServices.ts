@@ -1,6 +1,5 @@
 import type { Services } from '@/services/types';
 
-import { nodeAudioDecoder } from '../media/nodeAudioDecoder';
 import { FakeDatePicker } from './FakeDatePicker';
 import { FakeDialogs } from './FakeDialogs';
 import { FakeFileSystem } from './FakeFileSystem';
@@ -10,6 +9,7 @@ import { FakePermissions } from './FakePermissions';
 import { FakePlayer } from './FakePlayer';
 import { FakeRecorder } from './FakeRecorder';
 import { FaultInjector } from './FaultInjector';
+import { nodeAudioDecoder } from '../media/nodeAudioDecoder';
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
 
