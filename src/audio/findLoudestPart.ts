@@ -3,8 +3,8 @@ import type { TimeRange } from '@/domain/types';
 
 import { type Envelope, ENVELOPE_FRAME_MS, getPeaks } from './envelope';
 
-// A click or a knock decays within this time, and the shortest calls last longer.
-const SUSTAIN_FRAME_COUNT = 180 / ENVELOPE_FRAME_MS;
+// Longer than a click, and shorter than a meow.
+const SUSTAIN_FRAME_COUNT = 150 / ENVELOPE_FRAME_MS;
 const PADDING_MS = 200;
 const NOISE_FLOOR_QUANTILE = 0.2;
 // A call lasts while it is 4 dB above the noise floor, and no more than 34 dB below its own level.
@@ -14,22 +14,29 @@ const MIN_RATIO_TO_CALL_LEVEL = 0.02;
 /** `stepIndex` counts steps of `TIME_STEP_MS`. */
 type Call = { stepIndex: number; level: number };
 
-/** Finds the highest level that the envelope holds throughout `SUSTAIN_FRAME_COUNT` frames. */
-function findSustainedCall(envelope: Envelope): Call {
-  let level = 0;
-  let middleIndex = 0;
+/** Finds the best window of `SUSTAIN_FRAME_COUNT` frames that stays above `noiseFloor`. */
+function findSustainedCall(envelope: Envelope, noiseFloor: number): Call | null {
+  let call: Call | null = null;
+  let bestScore = 0;
   for (let startIndex = 0; startIndex + SUSTAIN_FRAME_COUNT <= envelope.length; startIndex++) {
     const endIndex = startIndex + SUSTAIN_FRAME_COUNT;
-    let minimum = Infinity;
-    for (let index = startIndex; index < endIndex && minimum > level; index++) {
-      minimum = Math.min(minimum, envelope[index]);
+    // A score never exceeds `min`, so most windows are rejected at their first frame.
+    const lowerBound = Math.max(noiseFloor, bestScore);
+    let min = Infinity;
+    let max = 0;
+    for (let index = startIndex; index < endIndex && min > lowerBound; index++) {
+      min = Math.min(min, envelope[index]);
+      max = Math.max(max, envelope[index]);
     }
-    if (minimum > level) {
-      level = minimum;
-      middleIndex = (startIndex + endIndex) / 2;
+    // The reverberation of a knock can be louder than a call, but its `min / max` is small.
+    const score = min * (min / max);
+    if (min > lowerBound && score > bestScore) {
+      const middleMs = ((startIndex + endIndex) / 2) * ENVELOPE_FRAME_MS;
+      call = { stepIndex: Math.floor(middleMs / TIME_STEP_MS), level: min };
+      bestScore = score;
     }
   }
-  return { stepIndex: Math.floor((middleIndex * ENVELOPE_FRAME_MS) / TIME_STEP_MS), level };
+  return call;
 }
 
 function findHighestStep(stepPeaks: readonly number[]): Call {
@@ -76,8 +83,7 @@ function toValidSelection(range: TimeRange, anchorMs: number, totalMs: number): 
 export function findLoudestPart(envelope: Envelope, totalMs: number): TimeRange {
   const stepPeaks = getPeaks(envelope, { startMs: 0, endMs: totalMs }, totalMs / TIME_STEP_MS);
   const noiseFloor = estimateNoiseFloor(stepPeaks);
-  const sustainedCall = findSustainedCall(envelope);
-  const call = sustainedCall.level > noiseFloor ? sustainedCall : findHighestStep(stepPeaks);
+  const call = findSustainedCall(envelope, noiseFloor) ?? findHighestStep(stepPeaks);
   const callRange = findCallRange(stepPeaks, call, noiseFloor);
   return toValidSelection(callRange, call.stepIndex * TIME_STEP_MS, totalMs);
 }

@@ -6,7 +6,7 @@ type Mediabunny = typeof import('mediabunny');
  */
 export function loadMediabunny(): Mediabunny {
   const mediabunny: Mediabunny = require('mediabunny');
-  // It warns about each track that it cannot decode, and most iPhone videos have one.
-  mediabunny.Logging.level = mediabunny.LogLevel.Errors;
+  // It logs about tracks that the app does not read, and throws the errors that matter.
+  mediabunny.Logging.level = mediabunny.LogLevel.Silent;
   return mediabunny;
 }
