@@ -3,6 +3,9 @@ import type { BuiltinKey } from '@/domain/meanings';
 import type { Samples } from './encodeAac';
 import { createRandom, type Random } from '../../benchmarks/generateDiary';
 
+// Encoding time is proportional to the sample rate, and a scenario is encoded when it first opens.
+export const SYNTHESIS_SAMPLE_RATE = 16_000;
+
 export type Call = {
   /** The typical length of the whole call. */
   durationMs: number;
@@ -45,13 +48,12 @@ export function getCall(meaningId: string): Call {
   return CALLS[meaningId as BuiltinKey] ?? CUSTOM_LABEL_CALL;
 }
 
-function createNoise(durationMs: number, sampleRate: number, random: Random): Samples {
-  const samples = new Float32Array(Math.round((durationMs / 1000) * sampleRate));
+function createNoise(durationMs: number, random: Random): Samples {
+  const samples = new Float32Array(Math.round((durationMs / 1000) * SYNTHESIS_SAMPLE_RATE));
   return samples.map(() => (random() * 2 - 1) * NOISE_AMPLITUDE);
 }
 
-function mixSyllable(target: Samples, call: Call, voice: Voice): void {
-  const { pitchHz, sampleRate, random } = voice;
+function mixSyllable(target: Samples, call: Call, pitchHz: number, random: Random): void {
   const [startPitch, middlePitch, endPitch] = call.pitchContour;
   const gain = 0.2 + 0.15 * random();
   const skew = 0.6 + 0.6 * random();
@@ -63,7 +65,7 @@ function mixSyllable(target: Samples, call: Call, voice: Voice): void {
       startPitch * (1 - progress) ** 2 +
       middlePitch * 2 * progress * (1 - progress) +
       endPitch * progress ** 2;
-    phase += (2 * Math.PI * pitchHz * pitch) / sampleRate;
+    phase += (2 * Math.PI * pitchHz * pitch) / SYNTHESIS_SAMPLE_RATE;
 
     // The mouth opens and closes ("m-ee-ow"): an open mouth is louder and has more harmonics.
     const opening = Math.sin(Math.PI * progress ** skew);
@@ -72,40 +74,44 @@ function mixSyllable(target: Samples, call: Call, voice: Voice): void {
       tone += weight * Math.sin(harmonic * phase);
       weight *= 0.3 + 0.45 * opening;
     }
-    const trill = 1 - call.trillDepth * Math.sin((Math.PI * TRILL_HZ * index) / sampleRate) ** 2;
+    const trill =
+      1 - call.trillDepth * Math.sin((Math.PI * TRILL_HZ * index) / SYNTHESIS_SAMPLE_RATE) ** 2;
     target[index] += gain * opening * trill * tone;
   }
 }
 
-type Voice = { pitchHz: number; sampleRate: number; random: Random };
-
 /** Adds `call` to `target`, stretched to the length of `target`. */
-function mixCall(target: Samples, call: Call, voice: Voice): void {
+function mixCall(target: Samples, call: Call, pitchHz: number, random: Random): void {
   const syllableLength = target.length / call.syllableCount;
   for (let index = 0; index < call.syllableCount; index++) {
     const start = (index + 0.04) * syllableLength;
-    const end = (index + 0.85 + 0.15 * voice.random()) * syllableLength;
-    mixSyllable(target.subarray(start, end), call, voice);
+    const end = (index + 0.85 + 0.15 * random()) * syllableLength;
+    mixSyllable(target.subarray(start, end), call, pitchHz, random);
   }
 }
 
-export function synthesizeMeow(call: Call, durationMs: number, voice: Voice): Samples {
-  const samples = createNoise(durationMs, voice.sampleRate, voice.random);
-  mixCall(samples, call, voice);
+export function synthesizeMeow(
+  call: Call,
+  durationMs: number,
+  pitchHz: number,
+  random: Random,
+): Samples {
+  const samples = createNoise(durationMs, random);
+  mixCall(samples, call, pitchHz, random);
   return samples;
 }
 
 /** Room noise with a call after 0.4 s, and further calls at irregular intervals. */
-export function synthesizeRoom(durationMs: number, sampleRate: number): Samples {
+export function synthesizeRoom(durationMs: number): Samples {
   const random = createRandom(durationMs);
-  const samples = createNoise(durationMs, sampleRate, random);
+  const samples = createNoise(durationMs, random);
   const calls = Object.values(CALLS);
-  const toIndex = (timeMs: number) => (timeMs / 1000) * sampleRate;
+  const toIndex = (timeMs: number) => (timeMs / 1000) * SYNTHESIS_SAMPLE_RATE;
 
   for (let index = 0, startMs = 400; startMs < durationMs; index++) {
     const call = calls[index % calls.length];
     const target = samples.subarray(toIndex(startMs), toIndex(startMs + call.durationMs));
-    mixCall(target, call, { pitchHz: ROOM_PITCH_HZ, sampleRate, random });
+    mixCall(target, call, ROOM_PITCH_HZ, random);
     startMs += call.durationMs + 1000 + (random() * durationMs) / 10;
   }
   return samples;

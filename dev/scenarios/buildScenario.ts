@@ -8,7 +8,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { subDays } from 'date-fns/subDays';
 import { subHours } from 'date-fns/subHours';
 
-import { createClip } from './clips';
+import { createClips } from './clips';
 import { drawPortrait, type Coat } from './portraits';
 import { createLabel, createRandom, generateUuid } from '../../benchmarks/generateDiary';
 
@@ -51,25 +51,23 @@ export async function buildScenario(
     return { id, name, photoUri, joinedAt: getDate(joinedDayOffset), createdAt, sortOrder };
   }
 
-  async function createEntry(cat: CatDefinition, meaningId: string, row: EntryRow): Promise<Entry> {
+  const cats = await Promise.all(catDefinitions.map(createCat));
+  const entryDefinitions = catDefinitions.flatMap((cat) =>
+    Object.entries(cat.entriesByMeaning).flatMap(([meaningId, rows]) =>
+      rows.map((row) => ({ cat, meaningId, pitchHz: cat.pitchHz, row })),
+    ),
+  );
+  const clips = await createClips(entryDefinitions);
+  const entries = entryDefinitions.map(({ cat, meaningId, row }, index): Entry => {
     const [dayOffset, time, scene] = row;
+    const { blob, ...clipFields } = clips[index];
     const id = generateUuid(random);
     const audioUri = getAudioPath(id);
     const occurredAt = parseISO(`${getDate(dayOffset)}T${time}`).toISOString();
-    const { blob, ...clipFields } = await createClip(meaningId, cat.pitchHz, random);
     if (!cat.isAudioMissing) files.push([audioUri, blob]);
     const labels = { catId: cat.id, meaningId, scene, occurredAt };
     return { id, ...labels, ...clipFields, createdAt: occurredAt, audioUri, source: 'mic' };
-  }
-
-  const cats = await Promise.all(catDefinitions.map(createCat));
-  const entries = await Promise.all(
-    catDefinitions.flatMap((cat) =>
-      Object.entries(cat.entriesByMeaning).flatMap(([meaningId, rows]) =>
-        rows.map((row) => createEntry(cat, meaningId, row)),
-      ),
-    ),
-  );
+  });
   const meanings = [
     ...createBuiltinMeanings(createdAt),
     ...Object.entries(labelNames).map(([id, name]) => createLabel(id, name, createdAt)),

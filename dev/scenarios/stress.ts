@@ -1,13 +1,13 @@
 import { MAX_CAT_NAME_LENGTH, MAX_LABEL_NAME_LENGTH, MAX_SCENE_LENGTH } from '@/domain/validation';
-import type { FilePath } from '@/services/types';
 import { getDraftPath, type DraftFields } from '@/storage/paths';
 import { subMinutes } from 'date-fns/subMinutes';
 
 import { buildScenario, type CatDefinition, type ScenarioData } from './buildScenario';
-import { SCENARIO_SAMPLE_RATE } from './clips';
 import { COATS } from './portraits';
-import { encodeAac } from '../audio/encodeAac';
-import { synthesizeRoom } from '../audio/synthesize';
+import { createM4aFile, encodeAac } from '../audio/encodeAac';
+import { SYNTHESIS_SAMPLE_RATE, synthesizeRoom } from '../audio/synthesize';
+
+const RECORDING_MS = 24_000;
 
 const LONG_SCENE =
   'Sitting on top of the fridge at dawn, staring at the cupboard where the salmon treats are now hidden';
@@ -103,30 +103,32 @@ const CATS: CatDefinition[] = [
   },
 ];
 
-async function createDraftFile(draft: DraftFields): Promise<[FilePath, Blob]> {
-  const samples = synthesizeRoom(draft.totalMs, SCENARIO_SAMPLE_RATE);
-  return [getDraftPath(draft), await encodeAac(samples, SCENARIO_SAMPLE_RATE)];
-}
-
 export async function createStressData(now: Date): Promise<ScenarioData> {
-  const [{ values, files }, ...draftFiles] = await Promise.all([
-    buildScenario(CATS, LABEL_NAMES, now),
-    createDraftFile({
+  const getTime = (minutesAgo: number) => subMinutes(now, minutesAgo).toISOString();
+  const drafts: DraftFields[] = [
+    {
       id: 'recording',
       source: 'mic',
-      totalMs: 24_000,
-      createdAt: subMinutes(now, 5).toISOString(),
-      capturedAt: subMinutes(now, 5).toISOString(),
+      totalMs: RECORDING_MS,
+      createdAt: getTime(5),
+      capturedAt: getTime(6),
       isDateFromVideo: false,
-    }),
-    createDraftFile({
+    },
+    {
       id: 'video',
       source: 'video',
       totalMs: 10 * 60_000,
-      createdAt: subMinutes(now, 30).toISOString(),
-      capturedAt: subMinutes(now, 90).toISOString(),
+      createdAt: getTime(30),
+      capturedAt: getTime(3000),
       isDateFromVideo: true,
-    }),
+    },
+  ];
+  const [data, stream] = await Promise.all([
+    buildScenario(CATS, LABEL_NAMES, now),
+    encodeAac(synthesizeRoom(RECORDING_MS), SYNTHESIS_SAMPLE_RATE),
   ]);
-  return { values, files: [...files, ...draftFiles] };
+  for (const draft of drafts) {
+    data.files.push([getDraftPath(draft), await createM4aFile(stream, draft.totalMs)]);
+  }
+  return data;
 }

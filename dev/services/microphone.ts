@@ -1,5 +1,5 @@
-import { createAudioBuffer, SAMPLE_RATE } from '../audio/encodeAac';
-import { synthesizeRoom } from '../audio/synthesize';
+import { createAudioBuffer, type Samples } from '../audio/encodeAac';
+import { SYNTHESIS_SAMPLE_RATE, synthesizeRoom } from '../audio/synthesize';
 import { isConditionActive } from '../conditions';
 
 const SYNTHESIZED_LOOP_MS = 12_000;
@@ -20,7 +20,7 @@ async function connectRealMicrophone(context: AudioContext, node: AudioNode): Pr
 }
 
 function connectSynthesizedMeow(context: AudioContext, node: AudioNode): () => void {
-  const buffer = createAudioBuffer(synthesizeRoom(SYNTHESIZED_LOOP_MS, SAMPLE_RATE), SAMPLE_RATE);
+  const buffer = createAudioBuffer(synthesizeRoom(SYNTHESIZED_LOOP_MS), SYNTHESIS_SAMPLE_RATE);
   const source = new AudioBufferSourceNode(context, { buffer, loop: true });
   source.connect(node);
   source.start();
@@ -29,11 +29,12 @@ function connectSynthesizedMeow(context: AudioContext, node: AudioNode): () => v
 
 /** Sends blocks of mono samples to `onSamples` until the returned function is called. */
 export async function openMicrophone(
-  onSamples: (samples: Float32Array) => void,
+  sampleRate: number,
+  onSamples: (samples: Samples) => void,
 ): Promise<() => Promise<void>> {
   if (isConditionActive('microphoneFails')) throw new Error('The microphone is busy');
 
-  const context = new AudioContext({ sampleRate: SAMPLE_RATE });
+  const context = new AudioContext({ sampleRate });
   await context.audioWorklet.addModule('/sampleForwarder.js');
   const forwarder = new AudioWorkletNode(context, 'sample-forwarder', {
     numberOfOutputs: 0,

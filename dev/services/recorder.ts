@@ -1,46 +1,44 @@
 import type { Recorder } from '@/services/types';
 
-import { encodeAac, SAMPLE_RATE } from '../audio/encodeAac';
+import { createM4aFile, startAacEncoder } from '../audio/encodeAac';
 import { getPeak } from '../audio/waveform';
 import { addIncomingCallListener } from '../conditions';
 import { openMicrophone } from './microphone';
 import type { PreviewFileSystem } from './PreviewFileSystem';
 
-const LEVEL_SAMPLE_COUNT = 2048;
+const SAMPLE_RATE = 44_100;
+// A block has 128 samples, so the level is the peak of the last 46 ms.
+const LEVEL_BLOCK_COUNT = 16;
 const SILENCE_DB = -160;
 
 export function createRecorder(fileSystem: PreviewFileSystem): Recorder {
   return {
     async start(maxDurationMs) {
-      const samples = new Float32Array(Math.ceil((maxDurationMs / 1000) * SAMPLE_RATE));
-      let sampleCount = 0;
+      const encoder = await startAacEncoder(SAMPLE_RATE);
       const controller = new AbortController();
-      const isRecording = () => !controller.signal.aborted && sampleCount < samples.length;
+      const blockPeaks: number[] = [];
+      let elapsedMs = 0;
+      const isRecording = () => !controller.signal.aborted && elapsedMs < maxDurationMs;
 
-      const closeMicrophone = await openMicrophone((block) => {
+      const closeMicrophone = await openMicrophone(SAMPLE_RATE, (block) => {
         if (!isRecording()) return;
-        const acceptedSamples = block.subarray(0, samples.length - sampleCount);
-        samples.set(acceptedSamples, sampleCount);
-        sampleCount += acceptedSamples.length;
+        encoder.add(block);
+        blockPeaks.push(getPeak(block));
+        elapsedMs += (block.length / SAMPLE_RATE) * 1000;
       });
       addIncomingCallListener(() => controller.abort(), controller.signal);
 
       return {
         getStatus() {
-          const peak = getPeak(samples.subarray(0, sampleCount).subarray(-LEVEL_SAMPLE_COUNT));
-          return {
-            isRecording: isRecording(),
-            elapsedMs: (sampleCount / SAMPLE_RATE) * 1000,
-            levelDb: Math.max(SILENCE_DB, 20 * Math.log10(peak)),
-          };
+          const peak = Math.max(0, ...blockPeaks.slice(-LEVEL_BLOCK_COUNT));
+          const levelDb = Math.max(SILENCE_DB, 20 * Math.log10(peak));
+          return { isRecording: isRecording(), elapsedMs, levelDb };
         },
         async stop() {
           controller.abort();
           await closeMicrophone();
           const blob =
-            sampleCount > 0
-              ? await encodeAac(samples.slice(0, sampleCount), SAMPLE_RATE)
-              : new Blob();
+            elapsedMs > 0 ? await createM4aFile(await encoder.finish(), elapsedMs) : new Blob();
           return fileSystem.createCacheFile('m4a', blob);
         },
       };
