@@ -25,7 +25,7 @@ function openPicker(mode: 'date' | 'time') {
       renderButton={(open) => <Button title="Change" onPress={open} />}
     />,
   );
-  if (Platform.OS === 'android') fireEvent.press(screen.getByRole('button', { name: 'Change' }));
+  if (Platform.OS === 'android') fireEvent.press(screen.getByRole('button'));
   const picker = Platform.OS === 'android' ? DateTimePickerAndroid.open : DateTimePicker;
   return { onChange, pickerProps: (picker as jest.Mock).mock.lastCall[0] };
 }
