@@ -26,7 +26,6 @@ const sharedOptions = {
 const PLATFORM_TESTS = [
   '<rootDir>/tests/acceptance/**/*.test.{ts,tsx}',
   '<rootDir>/src/services/native/**/*.test.{ts,tsx}',
-  '<rootDir>/src/utils/format.test.ts',
 ];
 
 const createPlatformProject = (platform) => ({

@@ -9,6 +9,7 @@ export type AppErrorCode =
   | 'too_short'
   | 'no_sound'
   | 'media_unreadable'
+  | 'draft_unreadable'
   | 'unsupported_codec'
   | 'video_too_long'
   | 'video_unavailable'
