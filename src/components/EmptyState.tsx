@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { Message } from '@/services/types';
+import type { IconName } from '@/theme/icons';
+import { spacing } from '@/theme/metrics';
+
+import { AppText } from './AppText';
+import { CatIllustration, type CatExpression } from './CatIllustration';
+
+type Props = Message & {
+  expression?: CatExpression;
+  badge?: IconName;
+  /** The actions that the user can take next. */
+  children?: ReactNode;
+};
+
+const MAX_ILLUSTRATION_SIZE = 168;
+
+/** An illustration with an explanation, for empty, permission and error states. */
+export function EmptyState({ title, body, expression, badge, children }: Props): ReactNode {
+  const { height } = useWindowDimensions();
+  return (
+    <View style={styles.container}>
+      <CatIllustration
+        size={Math.min(Math.round(height * 0.18), MAX_ILLUSTRATION_SIZE)}
+        expression={expression}
+        badge={badge}
+      />
+      <View style={styles.texts}>
+        <AppText variant="title" role="heading" isCentered>
+          {title}
+        </AppText>
+        <AppText isMuted isCentered>
+          {body}
+        </AppText>
+      </View>
+      {children && <View style={styles.actions}>{children}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 20,
+    padding: spacing.lg,
+  },
+  texts: { width: '100%', maxWidth: 340, gap: spacing.sm },
+  actions: { minWidth: 170, maxWidth: '100%', gap: spacing.sm },
+});
