@@ -1,0 +1,1 @@
+export { CatsScreen as default } from '@/screens/cats/CatsScreen';

@@ -1,0 +1,1 @@
+export { NewCatScreen as default } from '@/screens/catEdit/NewCatScreen';
