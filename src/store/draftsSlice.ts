@@ -15,6 +15,10 @@ export type DraftsState = {
 
 const initialState: DraftsState = { drafts: [], labelsByDraftId: {}, clipsByDraftId: {} };
 
+function compareDrafts(left: StoredDraft, right: StoredDraft): number {
+  return compareStrings(right.createdAt, left.createdAt) || compareStrings(right.id, left.id);
+}
+
 const draftsSlice = createSlice({
   name: 'drafts',
   initialState,
@@ -22,10 +26,11 @@ const draftsSlice = createSlice({
     draftsListed(state, { payload: drafts }: PayloadAction<StoredDraft[]>) {
       state.drafts = drafts
         .map((draft) => state.drafts.find(({ id }) => id === draft.id) ?? draft)
-        .sort((left, right) => compareStrings(right.createdAt, left.createdAt));
+        .sort(compareDrafts);
     },
     draftAdded(state, { payload: draft }: PayloadAction<StoredDraft>) {
-      state.drafts.unshift(draft);
+      state.drafts.push(draft);
+      state.drafts.sort(compareDrafts);
     },
     draftRemoved(state, { payload: draftId }: PayloadAction<string>) {
       state.drafts = state.drafts.filter(({ id }) => id !== draftId);
