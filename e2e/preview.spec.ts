@@ -75,7 +75,7 @@ test.describe('in a wide window', () => {
   test('switches the scenario from the controls', async ({ page }) => {
     await page.goto('/');
 
-    await page.getByText('Sample', { exact: true }).click();
+    await page.getByRole('radio', { name: 'Sample' }).click();
 
     await expect(page.frameLocator('iframe').getByText('at the balcony door')).toBeVisible();
   });

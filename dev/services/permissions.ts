@@ -14,18 +14,21 @@ async function isGranted(name: PermissionName): Promise<boolean> {
   return state !== 'denied';
 }
 
+async function showSettings(): Promise<void> {
+  const selectedLabel = await showAlert(
+    { title: 'Settings', body: 'A phone opens its Settings app here.' },
+    [{ label: 'Not now' }, { label: 'Allow access' }],
+  );
+  if (selectedLabel === 'Allow access') {
+    for (const name of PERMISSION_NAMES) setCondition(`${name}Denied`, false);
+  }
+  // AppState reports this event as a return to the foreground.
+  document.dispatchEvent(new Event('visibilitychange'));
+}
+
 export const permissions: Permissions = {
   isGranted,
   request: isGranted,
-  async openSettings() {
-    const selectedLabel = await showAlert(
-      { title: 'Settings', body: 'A phone opens its Settings app here.' },
-      [{ label: 'Not now' }, { label: 'Allow access' }],
-    );
-    if (selectedLabel === 'Allow access') {
-      for (const name of PERMISSION_NAMES) setCondition(`${name}Denied`, false);
-    }
-    // AppState reports this event as a return to the foreground.
-    document.dispatchEvent(new Event('visibilitychange'));
-  },
+  // As on a phone, this resolves when Settings opens, not when it closes.
+  openSettings: async () => void showSettings(),
 };
