@@ -158,6 +158,19 @@ test('updateEntryLabels rejects an entry that was deleted', async () => {
 });
 
 describe('deleteEntry', () => {
+  // These two ids have the same hash.
+  const sameShardEntries = [createEntry({ id: 'Aa' }), createEntry({ id: 'BB' })];
+
+  test('a shard that shrinks keeps its other entry when the process ends on iOS', async () => {
+    captureWarnings();
+    const { services, store } = await launchApp({ cats, entries: sameShardEntries });
+    services.faults.schedule('terminate', /^saveManifest/);
+
+    await Promise.allSettled([store.dispatch(deleteEntry('Aa'))]);
+
+    expect(selectEntries((await launchStore(services)).getState())).toMatchObject([{ id: 'BB' }]);
+  });
+
   test('the next launch deletes audio that could not be deleted', async () => {
     captureWarnings();
     const { services, store } = await launchApp({ cats, entries: [createEntry({ id: 'first' })] });
@@ -181,9 +194,7 @@ describe('deleteEntry', () => {
   });
 
   test('a tombstone leaves storage with the next write of its shard', async () => {
-    // These two ids have the same hash.
-    const entries = [createEntry({ id: 'Aa' }), createEntry({ id: 'BB' })];
-    const { services, store } = await launchApp({ cats, entries });
+    const { services, store } = await launchApp({ cats, entries: sameShardEntries });
     await store.dispatch(deleteEntry('Aa'));
 
     await (await launchStore(services)).dispatch(updateEntryLabels('BB', LABELS));
