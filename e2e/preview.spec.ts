@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
+import { LOAD_TIMEOUT_MS } from './support/PreviewPage';
 
 async function addCat(page: Page, name: string): Promise<void> {
   await page.getByRole('button', { name: 'Add cat' }).click();
@@ -77,6 +78,7 @@ test.describe('in a wide window', () => {
 
     await page.getByRole('radio', { name: 'Sample' }).click();
 
-    await expect(page.frameLocator('iframe').getByText('at the balcony door')).toBeVisible();
+    const sampleScene = page.frameLocator('iframe').getByText('at the balcony door');
+    await expect(sampleScene).toBeVisible({ timeout: LOAD_TIMEOUT_MS });
   });
 });

@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test';
 
 import type { Condition, ScenarioName } from '../../dev/types';
 
-const LOAD_TIMEOUT_MS = 120_000;
+/** A scenario is generated when it first opens. */
+export const LOAD_TIMEOUT_MS = 120_000;
 
 /** The preview's controls, for a narrow window. */
 export class PreviewPage {
