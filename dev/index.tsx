@@ -3,7 +3,6 @@ import '@expo/metro-runtime';
 import { AppRoot } from '@/AppRoot';
 import { registerRootComponent } from 'expo';
 
-
 import { setCondition, simulateIncomingCall } from './conditions';
 import { PhoneFrame } from './frame/PhoneFrame';
 import { resolveScenario } from './scenarios/resolveScenario';
