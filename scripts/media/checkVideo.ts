@@ -9,9 +9,9 @@ import { trimAudio } from '@/audio/trimAudio';
 import type { AudioServices } from '@/audio/types';
 import { AppError } from '@/domain/AppError';
 
-import { decodeAac, nodeAudioDecoder } from '../../tests/media';
 import { createNodeFileSystem } from './nodeFileSystem';
 import type { Expectation } from './readExpectations';
+import { decodeAac, nodeAudioDecoder } from '../../tests/media';
 
 // One packet of HE-AAC, or two of AAC-LC.
 const DURATION_TOLERANCE_SAMPLES = 2048;

@@ -4,6 +4,8 @@ import { DECODE_SAMPLE_RATE, decodeChunks } from './decodeChunks';
 import { type Envelope, ENVELOPE_FRAME_MS } from './envelope';
 import type { AudioServices, TaskOptions } from './types';
 
+// Each recording and each clip fits in one chunk.
+const CHUNK_MS = 60_000;
 const SAMPLES_PER_FRAME = (DECODE_SAMPLE_RATE * ENVELOPE_FRAME_MS) / 1000;
 
 /** Raises each of `frames` to the peak of its samples. */
@@ -30,7 +32,8 @@ export async function computeEnvelope(
   options: TaskOptions = {},
 ): Promise<Envelope> {
   const envelope = new Float32Array(Math.ceil(totalMs / ENVELOPE_FRAME_MS));
-  await decodeChunks(services, path, totalMs, options, ({ range, channels }) => {
+  const decodeOptions = { ...options, totalMs, chunkMs: CHUNK_MS };
+  await decodeChunks(services, path, decodeOptions, ({ range, channels }) => {
     const frames = envelope.subarray(
       range.startMs / ENVELOPE_FRAME_MS,
       Math.ceil(range.endMs / ENVELOPE_FRAME_MS),

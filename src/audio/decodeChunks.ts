@@ -12,8 +12,11 @@ import type { AudioServices, TaskOptions } from './types';
 /** The lowest common rate that keeps a hiss, which lies above 4 kHz. */
 export const DECODE_SAMPLE_RATE = 16_000;
 
-// The phone's decoder holds all PCM twice.
-const CHUNK_MS = 60_000;
+type DecodeOptions = TaskOptions & {
+  totalMs: number;
+  /** Bounds the memory: the phone's decoder holds all PCM of a chunk twice. */
+  chunkMs: number;
+};
 
 /** Each channel starts at `range.startMs`, and can be up to a packet longer or shorter than it. */
 export type DecodedChunk = { range: TimeRange; channels: Float32Array[] };
@@ -47,8 +50,7 @@ async function readRangeBytes(
 export function decodeChunks(
   { fileSystem, audioDecoder }: AudioServices,
   path: FilePath,
-  totalMs: number,
-  options: TaskOptions,
+  { totalMs, chunkMs, ...options }: DecodeOptions,
   visitChunk: (chunk: DecodedChunk) => 'continue' | 'stop',
 ): Promise<void> {
   async function decodeChunk(range: TimeRange, bytes: ArrayBuffer) {
@@ -60,14 +62,14 @@ export function decodeChunks(
   }
 
   return mapReadErrors(path, async () => {
-    // Recordings and clips are one chunk. Copying their packets would take longer than the decode.
-    if (totalMs <= CHUNK_MS) {
+    // A single chunk is the file itself. Copying its packets would take longer than the decode.
+    if (totalMs <= chunkMs) {
       await decodeChunk({ startMs: 0, endMs: totalMs }, await readFileBytes(fileSystem, path));
       return;
     }
     await withAacTrack(fileSystem, path, async (track) => {
-      for (let startMs = 0; startMs < totalMs; startMs += CHUNK_MS) {
-        const range = { startMs, endMs: Math.min(startMs + CHUNK_MS, totalMs) };
+      for (let startMs = 0; startMs < totalMs; startMs += chunkMs) {
+        const range = { startMs, endMs: Math.min(startMs + chunkMs, totalMs) };
         const stepOptions = getStepOptions(options, startMs / totalMs, range.endMs / totalMs);
         const bytes = await readRangeBytes(track, range, stepOptions);
         if ((await decodeChunk(range, bytes)) === 'stop') return;

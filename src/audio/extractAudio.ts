@@ -19,6 +19,7 @@ export type ExtractedAudio = {
 const MIN_CREATION_TIME = Date.UTC(2001, 0, 1);
 // The rest is the check for sound, which ends in the first chunk unless that is silent.
 const COPY_PROGRESS_FRACTION = 0.9;
+const SOUND_CHECK_CHUNK_MS = 5000;
 
 function assertDurationInLimits(totalMs: number): void {
   if (totalMs < MIN_CLIP_MS) {
@@ -46,7 +47,8 @@ async function assertHasSound(
   options: TaskOptions,
 ): Promise<void> {
   let hasSound = false;
-  await decodeChunks(services, path, totalMs, options, ({ channels }) => {
+  const decodeOptions = { ...options, totalMs, chunkMs: SOUND_CHECK_CHUNK_MS };
+  await decodeChunks(services, path, decodeOptions, ({ channels }) => {
     hasSound = channels.some((samples) => samples.some((sample) => sample !== 0));
     return hasSound ? 'stop' : 'continue';
   });
