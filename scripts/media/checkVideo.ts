@@ -19,7 +19,7 @@ const DURATION_TOLERANCE_SAMPLES = 2048;
 const LOCATION_TAGS = ['©xyz', 'loci', 'ISO6709'];
 
 function assertField(name: string, actual: string, expected: string): void {
-  assert.equal(actual, expected, `${name} is "${actual}", expected "${expected}"`);
+  assert.ok(actual === expected, `${name} is "${actual}", expected "${expected}"`);
 }
 
 /** Trims the loudest part of the draft, verifies the clip, and returns a summary. */
