@@ -1,6 +1,3 @@
-import { addDays } from 'date-fns/addDays';
-import { startOfDay } from 'date-fns/startOfDay';
-
 import type { Entry } from '@/domain/types';
 
 export const PERIODS = ['all', '30d', '7d'] as const;
@@ -16,7 +13,8 @@ const DAY_COUNTS = { '30d': 30, '7d': 7 };
 
 /** The start of the local day that is `dayOffset` calendar days after `today`. */
 export function getDayStart(today: Date, dayOffset: number): Date {
-  return startOfDay(addDays(today, dayOffset));
+  // `addDays` keeps the time of day, which a DST change at 23:00 moves into the following day.
+  return new Date(today.getFullYear(), today.getMonth(), today.getDate() + dayOffset);
 }
 
 /** The entries from `start`, inclusive, to `end`, exclusive. */
