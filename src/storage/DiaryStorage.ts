@@ -4,8 +4,8 @@ import type { Entry } from '@/domain/types';
 import type { FileSystem, KeyValueStore } from '@/services/types';
 
 import { getShardKey, groupByShardKey, isShardKey, ROOT_KEY } from './keys';
-import { mergeEntries } from './mergeEntries';
 import { createEmptyRoot, readDiary } from './readDiary';
+import { replaceEntries } from './replaceEntries';
 import { serializeRoot, serializeShard } from './serialization';
 import type { Diary, Root, Shard } from './types';
 
@@ -99,7 +99,7 @@ export class DiaryStorage {
   }
 
   private async changeEntries(entries: readonly Entry[], change: 'put' | 'delete'): Promise<void> {
-    const changedIds = new Set<string>();
+    const removedEntries: Entry[] = [];
     const addedEntries: Entry[] = [];
     try {
       for (const [key, group] of groupByShardKey(entries)) {
@@ -112,13 +112,12 @@ export class DiaryStorage {
             : { entries: otherEntries, deletedIds: oldShard.deletedIds.concat(ids) };
         await this.writeValue(key, serializeShard(shard));
         this.shards.set(key, shard);
-        ids.forEach((id) => changedIds.add(id));
+        removedEntries.push(...oldShard.entries.filter((entry) => ids.includes(entry.id)));
         if (change === 'put') addedEntries.push(...group);
       }
     } finally {
-      if (changedIds.size > 0) {
-        const unchangedEntries = this.entries.filter((entry) => !changedIds.has(entry.id));
-        this.entries = mergeEntries(unchangedEntries, addedEntries);
+      if (removedEntries.length + addedEntries.length > 0) {
+        this.entries = replaceEntries(this.entries, removedEntries, addedEntries);
         this.notifyChange();
       }
     }
