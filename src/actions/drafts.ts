@@ -1,6 +1,6 @@
 import { readDurationMs } from '@/audio/readDuration';
 import { trimAudio } from '@/audio/trimAudio';
-import { AppError } from '@/domain/AppError';
+import { AppError, hasErrorCode } from '@/domain/AppError';
 import { MAX_CLIP_MS, MAX_RECORDING_MS, MIN_CLIP_MS } from '@/domain/limits';
 import type { Draft, TimeRange } from '@/domain/types';
 import type { FilePath, FileSystem } from '@/services/types';
@@ -71,8 +71,13 @@ export function trimDraft(draftId: string, range: TimeRange): AppThunk {
     );
 
     dispatch(draftClipChanged({ draftId, clip: undefined }));
-    const clip = await trimAudio(context, draft.tempUri, getTempAudioPath(draftId), range);
-    dispatch(draftClipChanged({ draftId, clip }));
+    try {
+      const clip = await trimAudio(context, draft.tempUri, getTempAudioPath(draftId), range);
+      dispatch(draftClipChanged({ draftId, clip }));
+    } catch (cause) {
+      if (!hasErrorCode(cause, 'media_unreadable')) throw cause;
+      throw new AppError('draft_unreadable', `Cannot read the draft "${draft.tempUri}"`, { cause });
+    }
   });
 }
 

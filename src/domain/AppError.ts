@@ -14,6 +14,7 @@ export type AppErrorCode =
   | 'video_too_long'
   | 'video_unavailable'
   | 'photo_failed'
+  | 'picker_busy'
   | 'cancelled';
 
 type Options = {

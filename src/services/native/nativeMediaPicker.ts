@@ -1,12 +1,11 @@
 import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
 
 import { AppError } from '@/domain/AppError';
+import { isDiskFull } from '@/services/isDiskFull';
 
 import type { FilePath, MediaPicker } from '../types';
 import { encodePhoto } from './encodePhoto';
 import { nativeFileSystem, PICKER_DIRECTORY } from './nativeFileSystem';
-
-const LOW_SPACE_BYTES = 128 * 1024 * 1024;
 
 let isPicking = false;
 
@@ -26,31 +25,23 @@ export const nativeMediaPicker: MediaPicker = {
     }),
 };
 
-/** Resolves to null while another call is pending: on iOS a second launch loses the first result. */
+/** Rejects while another call is pending: on iOS a second launch loses the first result. */
 async function runPicker(
   errorCode: 'video_unavailable' | 'photo_failed',
   pick: () => Promise<FilePath | null>,
 ): Promise<FilePath | null> {
-  if (isPicking) return null;
+  if (isPicking) throw new AppError('picker_busy', 'An earlier pick is still pending');
   isPicking = true;
   try {
     return await deleteIntermediateFilesAfter(() =>
       pick().catch((cause) => {
-        const code = isDiskFull(cause) ? 'disk_full' : errorCode;
+        const code = isDiskFull(nativeFileSystem, cause) ? 'disk_full' : errorCode;
         throw new AppError(code, 'Failed to pick or copy the media file', { cause });
       }),
     );
   } finally {
     isPicking = false;
   }
-}
-
-// There is no error code for a full disk, and iOS localizes the message.
-function isDiskFull(error: unknown): boolean {
-  return (
-    /ENOSPC|enough space/i.test(String(error)) ||
-    nativeFileSystem.getAvailableBytes() < LOW_SPACE_BYTES
-  );
 }
 
 /** The picker leaves files that it does not report: Android's crop, and the copy of a bad video. */
