@@ -1,16 +1,16 @@
 import type { BuiltinKey } from '@/domain/meanings';
 
 const lightMeaningColors: Record<BuiltinKey | 'custom', string> = {
-  hungry: '#AD4A00',
-  wants_water: '#00689E',
-  wants_attention: '#BE1E62',
-  greeting: '#1B7331',
-  wants_to_go_out: '#00706B',
-  angry: '#C2171D',
-  unwell: '#5C6B00',
+  hungry: '#A04400',
+  wants_water: '#00659A',
+  wants_attention: '#B41C5D',
+  greeting: '#1A6F2F',
+  wants_to_go_out: '#006C67',
+  angry: '#BB161C',
+  unwell: '#596700',
   scared: '#8632B8',
   sleepy: '#4846C4',
-  hunting_excitement: '#805E00',
+  hunting_excitement: '#7C5B00',
   custom: '#735A3C',
 };
 
