@@ -68,6 +68,7 @@ export class PlaybackController {
   }
 
   stop(): void {
+    this.resumesAfterScrub = false;
     this.releasePlayer();
     this.setState(null);
   }
