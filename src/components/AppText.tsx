@@ -27,6 +27,7 @@ export function AppText({
     <Text
       maxFontSizeMultiplier={typography[variant].maxScale}
       style={[
+        styles.text,
         typography[variant].style,
         { color: color ?? (isMuted ? palette.secondaryText : palette.text) },
         isCentered && styles.centered,
@@ -39,6 +40,8 @@ export function AppText({
 }
 
 const styles = StyleSheet.create({
+  // Lets a long word wrap inside a row.
+  text: { minWidth: 0, maxWidth: '100%' },
   centered: { textAlign: 'center' },
   numeric: { fontVariant: ['tabular-nums'] },
 });

@@ -15,9 +15,14 @@ const getGlyphSize = (size: number) =>
 
 export function Icon({ name, color, size = 24 }: Props): ReactNode {
   const [sfSymbol, materialSymbol] = icons[name];
-  const frame = { width: size, height: size };
+  const frame = {
+    width: size,
+    height: size,
+    alignItems: 'center',
+    justifyContent: 'center',
+  } as const;
   return (
-    <View aria-hidden style={[frame, { alignItems: 'center', justifyContent: 'center' }]}>
+    <View aria-hidden style={frame}>
       <SymbolView
         name={{ ios: sfSymbol, android: materialSymbol, web: materialSymbol }}
         size={getGlyphSize(size)}

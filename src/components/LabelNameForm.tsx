@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import type { TextInput } from 'react-native';
 
 import { getMeaningName } from '@/domain/meanings';
 import type { Meaning } from '@/domain/types';
@@ -10,6 +11,9 @@ import { selectMeanings } from '@/store/selectors';
 import { Button } from './Button';
 import { FormActions } from './FormActions';
 import { TextField } from './TextField';
+
+// With `autoFocus`, Android shows no keyboard in a dialog, whose window has no focus yet.
+const FOCUS_DELAY_MS = 200;
 
 type Props = {
   /** The label to rename. */
@@ -34,6 +38,12 @@ export function LabelNameForm({
   const [nameError, setNameError] = useState<string | null>(null);
   const duplicate = nameError ? findMeaningByName(name, otherMeanings) : undefined;
 
+  const input = useRef<TextInput>(null);
+  useEffect(() => {
+    const timer = setTimeout(() => input.current?.focus(), FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   const handleSubmit = () => {
     const error = validateLabelName(name, otherMeanings);
     setNameError(error);
@@ -47,8 +57,8 @@ export function LabelNameForm({
         value={name}
         error={nameError}
         maxCharacterCount={MAX_LABEL_NAME_LENGTH}
-        placeholder="Bird at window"
-        autoFocus
+        placeholder="e.g. Playtime"
+        ref={input}
         submitBehavior="submit"
         onChangeText={(text) => {
           setName(text);

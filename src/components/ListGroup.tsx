@@ -1,7 +1,6 @@
 import { Children, Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useTextLayout } from '@/hooks/useTextLayout';
 import type { IconName } from '@/theme/icons';
 import { spacing } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
@@ -48,24 +47,15 @@ type RowProps = {
   onPress: () => void;
 };
 
-const MAX_INLINE_VALUE_LENGTH = 22;
-
 export function ListRow({ icon, title, value, actionColor, onPress }: RowProps): ReactNode {
   const palette = usePalette();
-  const { isCompact } = useTextLayout();
-  const maxInlineLength = isCompact ? MAX_INLINE_VALUE_LENGTH / 3 : MAX_INLINE_VALUE_LENGTH;
-  const isInline = (value?.length ?? 0) <= maxInlineLength;
 
   return (
     <Touchable label={value ? `${title}, ${value}` : title} onPress={onPress} style={styles.row}>
       <Icon name={icon} color={actionColor ?? palette.accent} />
-      <View style={[styles.texts, isInline && styles.inlineTexts]}>
+      <View style={styles.texts}>
         <AppText color={actionColor}>{title}</AppText>
-        {value && (
-          <AppText isMuted style={styles.value}>
-            {value}
-          </AppText>
-        )}
+        {value && <AppText isMuted>{value}</AppText>}
       </View>
       {!actionColor && <Icon name="forward" color={palette.unplayed} size={20} />}
     </Touchable>
@@ -86,7 +76,11 @@ const styles = StyleSheet.create({
     paddingRight: spacing.md,
     paddingVertical: spacing.md,
   },
-  texts: { flex: 1 },
-  inlineTexts: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.md },
-  value: { flexShrink: 1 },
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
 });

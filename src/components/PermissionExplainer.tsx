@@ -38,21 +38,25 @@ type Props = {
 
 export function PermissionExplainer({ permission, onGranted, children }: Props): ReactNode {
   const { permissions } = useServices();
-  const { runTask, errorMessage } = useTask();
+  const recheck = useTask();
+  const settings = useTask();
   const explanation = EXPLANATIONS[permission];
   useAnnouncement(`${explanation.title}. ${explanation.body}`);
 
   useAppStateChange((isActive) => {
     if (!isActive) return;
-    void runTask(async () => {
+    void recheck.runTask(async () => {
       if (await permissions.isGranted(permission)) onGranted();
     });
   });
 
   return (
     <EmptyState {...explanation}>
-      <ErrorNotice message={errorMessage} />
-      <Button label="Open Settings" onPress={() => runTask(() => permissions.openSettings())} />
+      <ErrorNotice message={settings.errorMessage ?? recheck.errorMessage} />
+      <Button
+        label="Open Settings"
+        onPress={() => settings.runTask(() => permissions.openSettings())}
+      />
       {children}
     </EmptyState>
   );

@@ -7,6 +7,7 @@ import {
   View,
   type ScrollViewProps,
 } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useScrollTitle } from '@/hooks/useScrollTitle';
@@ -25,11 +26,13 @@ type Props = ScrollViewProps & {
 export function Screen({ footer, contentContainerStyle, ...scrollProps }: Props): ReactNode {
   const headerHeight = useHeaderHeight();
   const paddingBottom = useBottomInset();
+  // The keyboard covers the home indicator, so the footer needs no room for it then.
+  const keyboardOffset = headerHeight - useSafeAreaInsets().bottom;
   return (
     // Android is edge-to-edge, so the keyboard does not resize the window on either platform.
     <KeyboardAvoidingView
       behavior="padding"
-      keyboardVerticalOffset={headerHeight}
+      keyboardVerticalOffset={keyboardOffset}
       style={styles.screen}
     >
       <ScrollView

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { countCharacters } from '@/domain/text';
@@ -10,6 +10,7 @@ import { AppText } from './AppText';
 import { FieldError } from './FieldError';
 
 type Props = TextInputProps & {
+  ref?: Ref<TextInput>;
   label: string;
   value: string;
   error?: string | null;

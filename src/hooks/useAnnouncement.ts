@@ -1,9 +1,16 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
+
+function announceText(text: string): void {
+  // VoiceOver drops an announcement that is not queued behind what it is already saying.
+  if (Platform.OS === 'ios')
+    AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
+  else AccessibilityInfo.announceForAccessibility(text);
+}
 
 /** Has the screen reader speak `text` whenever it changes. */
 export function useAnnouncement(text: string | null | undefined): void {
   useEffect(() => {
-    if (text) AccessibilityInfo.announceForAccessibility(text);
+    if (text) announceText(text);
   }, [text]);
 }

@@ -75,6 +75,8 @@ export function getCodeMessage(code: AppErrorCode, detail = ''): Message {
       };
     case 'photo_failed':
       return { title: "Couldn't use this photo", body: 'Try again, or choose another photo.' };
+    case 'picker_busy':
+      return { title: 'Still opening your last choice', body: 'Wait a moment, then try again.' };
     case 'cancelled':
       return { title: 'Cancelled', body: 'Nothing was changed.' };
   }

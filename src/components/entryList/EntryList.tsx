@@ -20,7 +20,7 @@ type Props = Pick<ScrollViewProps, 'onScroll' | 'scrollEventThrottle'> & {
   /** Newest first. */
   entries: readonly Entry[];
   header: ReactNode;
-  emptyState: ReactElement;
+  emptyState?: ReactElement;
   paddingBottom: number;
   /** Draws each day as a card, for a grouped page. */
   hasCards?: boolean;
@@ -63,8 +63,9 @@ function DayGroupedList({
     if (!highlightedEntryId) return;
     const index = entries.findIndex((entry) => entry.id === highlightedEntryId);
     if (index < 0) return;
-    const offset = Math.max(getItemLayout(entries, index).offset - headerHeight - 2 * rowHeight, 0);
-    list.current?.scrollToOffset({ offset, animated: false });
+    // The row above stays visible, for context.
+    const offset = getItemLayout(entries, index).offset - rowHeight - dayHeaderHeight;
+    list.current?.scrollToOffset({ offset: Math.max(offset, 0), animated: false });
   };
   const handleHighlightChange = useEffectEvent(scrollToHighlight);
   useEffect(() => handleHighlightChange(), [highlightedEntryId, headerHeight]);

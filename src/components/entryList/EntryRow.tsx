@@ -125,7 +125,7 @@ const styles = StyleSheet.create({
     paddingLeft: GUTTER,
   },
   labels: { flex: 1, gap: ROW_LINE_GAP, marginLeft: spacing.md },
-  stackedTiming: { alignItems: 'flex-end', gap: 2, marginLeft: spacing.xs },
+  stackedTiming: { alignItems: 'flex-end', gap: 2, marginLeft: spacing.sm },
   inlineTiming: { flexDirection: 'row', gap: spacing.sm },
   duration: { flexShrink: 1 },
   expansion: { overflow: 'hidden', paddingLeft: ROW_TEXT_INSET, paddingRight: GUTTER },

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
+import { AppState } from 'react-native';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
 import { createRecordingDraft } from '@/actions/drafts';
@@ -8,10 +9,12 @@ import { hasErrorCode } from '@/domain/AppError';
 import { MAX_RECORDING_MS } from '@/domain/limits';
 import type { AudioSource, Draft } from '@/domain/types';
 import { useAppStateChange } from '@/hooks/useAppStateChange';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useServices } from '@/hooks/useServices';
 import { recordAudio, type RecordedAudio } from '@/recording/recordAudio';
 import type { Message, PermissionName } from '@/services/types';
 import { useAppDispatch } from '@/store/hooks';
+import { DISCARD_DRAFT } from '@/utils/confirmations';
 import { getErrorMessage } from '@/utils/errorMessages';
 import { playHaptic } from '@/utils/haptics';
 
@@ -39,15 +42,19 @@ const PERMISSIONS: Record<AudioSource, PermissionName> = { mic: 'microphone', vi
 /** Runs one capture at a time, from the permission prompt to opening its draft in Trim. */
 export function useCapture(): Capture {
   const dispatch = useAppDispatch();
-  const { permissions, recorder, mediaPicker } = useServices();
+  const { permissions, recorder, mediaPicker, dialogs } = useServices();
   const [state, setState] = useState<CaptureState>({ phase: 'idle' });
   const elapsedMs = useSharedValue(0);
   const levels = useSharedValue<number[]>([]);
   const activeCapture = useRef<AbortController | null>(null);
   const isMounted = useRef(false);
   const isRecording = useRef(false);
-  const unstoredRecording = useRef<RecordedAudio | null>(null);
+  const [unstoredRecording, setUnstoredRecording] = useState<RecordedAudio | null>(null);
   const stop = () => activeCapture.current?.abort();
+
+  const releaseGuard = useLeaveGuard(unstoredRecording !== null, () =>
+    dialogs.confirm(DISCARD_DRAFT),
+  );
 
   useEffect(() => {
     isMounted.current = true;
@@ -68,7 +75,7 @@ export function useCapture(): Capture {
       return await dispatch(createRecordingDraft(recording.path, recording.startedAt));
     } catch (error) {
       const isWriteError = hasErrorCode(error, 'disk_full') || hasErrorCode(error, 'write_failed');
-      unstoredRecording.current = isWriteError ? recording : null;
+      setUnstoredRecording(isWriteError ? recording : null);
       throw error;
     }
   };
@@ -80,6 +87,8 @@ export function useCapture(): Capture {
       signal,
       onStart: () => {
         isRecording.current = true;
+        // The app can leave the foreground while the recorder starts.
+        if (AppState.currentState === 'background') stop();
         setState({ phase: 'recording' });
       },
       onStatus: (status) => {
@@ -114,8 +123,9 @@ export function useCapture(): Capture {
       if (signal.aborted) return;
       setState({ phase: 'starting' });
       const draft = await createDraft(signal);
-      if (!draft) setState({ phase: 'idle' });
-      else if (isMounted.current) router.replace(`/drafts/${draft.id}/trim`);
+      if (!draft) return setState({ phase: 'idle' });
+      releaseGuard();
+      if (isMounted.current) router.replace(`/drafts/${draft.id}/trim`);
     } catch (error) {
       const isCancelled = hasErrorCode(error, 'cancelled');
       setState(
@@ -132,10 +142,8 @@ export function useCapture(): Capture {
   const start = (source: AudioSource) =>
     runCapture(source, source === 'mic' ? captureMicrophone : captureVideo);
 
-  const retryRecording = () => {
-    const recording = unstoredRecording.current;
-    return recording ? runCapture('mic', () => storeRecording(recording)) : start('mic');
-  };
+  const retryRecording = () =>
+    unstoredRecording ? runCapture('mic', () => storeRecording(unstoredRecording)) : start('mic');
 
   return { state, elapsedMs, levels, start, retryRecording, stop };
 }

@@ -14,11 +14,13 @@ import { TextField } from '@/components/TextField';
 import { parseCalendarDate, toCalendarDate } from '@/domain/calendar';
 import type { Cat } from '@/domain/types';
 import { MAX_CAT_NAME_LENGTH, validateCatName, validateJoinedDate } from '@/domain/validation';
-import { DISCARD_CHANGES, useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useFocusGuard } from '@/hooks/useFocusGuard';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useServices } from '@/hooks/useServices';
 import { useTask } from '@/hooks/useTask';
 import { useAppDispatch } from '@/store/hooks';
 import { spacing } from '@/theme/metrics';
+import { DISCARD_CHANGES } from '@/utils/confirmations';
 import { playHaptic } from '@/utils/haptics';
 
 import { PhotoField } from './PhotoField';
@@ -27,6 +29,8 @@ type Props = { cat: Pick<Cat, 'id' | 'name' | 'photoUri' | 'joinedAt'> };
 
 export function CatForm({ cat }: Props): ReactNode {
   const dispatch = useAppDispatch();
+  const navigateIfFocused = useFocusGuard();
+
   const { dialogs } = useServices();
   const { runTask, isPending, errorMessage } = useTask();
   const scrollView = useRef<ScrollView>(null);
@@ -48,7 +52,7 @@ export function CatForm({ cat }: Props): ReactNode {
       await dispatch(saveCat({ id: cat.id, name, joinedAt, photo }));
       playHaptic('save');
       releaseGuard();
-      router.back();
+      navigateIfFocused(router.back);
     });
   };
 

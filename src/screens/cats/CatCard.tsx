@@ -38,9 +38,7 @@ export function CatCard({ cat }: { cat: Cat }): ReactNode {
         <CatAvatar cat={cat} size={isCompact ? 56 : 76} />
         <View style={styles.texts}>
           <View style={styles.titleRow}>
-            <AppText variant="sectionTitle" style={styles.name}>
-              {cat.name}
-            </AppText>
+            <AppText variant="sectionTitle">{cat.name}</AppText>
             <AppText variant="secondary" isMuted isNumeric>
               {countText}
             </AppText>
@@ -70,6 +68,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  name: { maxWidth: '100%' },
+
   summary: { marginTop: 6 },
 });

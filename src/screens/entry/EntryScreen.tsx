@@ -8,6 +8,7 @@ import { Screen } from '@/components/Screen';
 import type { Entry } from '@/domain/types';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useConfirmedTask } from '@/hooks/useConfirmedTask';
+import { useFocusGuard } from '@/hooks/useFocusGuard';
 import { useMeaningStyle } from '@/hooks/useMeaningStyle';
 import { usePlayback } from '@/hooks/usePlayback';
 import { useRetainedValue } from '@/hooks/useRetainedValue';
@@ -28,6 +29,8 @@ const DELETE_ENTRY = {
 export function EntryScreen({ entry }: { entry: Entry }): ReactNode {
   const palette = usePalette();
   const dispatch = useAppDispatch();
+  const navigateIfFocused = useFocusGuard();
+
   const playback = usePlayback();
   const runConfirmedTask = useConfirmedTask();
   const { formatShortDay, formatTime } = useCalendar();
@@ -41,7 +44,7 @@ export function EntryScreen({ entry }: { entry: Entry }): ReactNode {
     runConfirmedTask(DELETE_ENTRY, async () => {
       playback.stop();
       await dispatch(deleteEntry(entry.id));
-      router.back();
+      navigateIfFocused(router.back);
     });
 
   return (

@@ -8,12 +8,14 @@ import { HeaderButton, HeaderButtonGroup } from '@/components/HeaderButton';
 import { Screen } from '@/components/Screen';
 import type { Clip, EntryLabels } from '@/domain/types';
 import { validateEventTime, validateScene } from '@/domain/validation';
-import { DISCARD_CHANGES, useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useFocusGuard } from '@/hooks/useFocusGuard';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useServices } from '@/hooks/useServices';
 import { useTask } from '@/hooks/useTask';
 import type { PlayableClip } from '@/playback/PlaybackController';
 import { useAppSelector } from '@/store/hooks';
 import { selectCat, selectMeaning } from '@/store/selectors';
+import { DISCARD_CHANGES } from '@/utils/confirmations';
 import { playHaptic } from '@/utils/haptics';
 
 import { CatStep } from './CatStep';
@@ -53,6 +55,8 @@ export function LabelFlow({
   onSaved,
 }: Props): ReactNode {
   const { dialogs } = useServices();
+  const navigateIfFocused = useFocusGuard();
+
   const { runTask, isPending, errorMessage } = useTask();
   const scrollView = useRef<ScrollView>(null);
   const firstIndex = LABEL_STEPS.indexOf(firstStep);
@@ -88,7 +92,7 @@ export function LabelFlow({
       await onSave();
       playHaptic('save');
       releaseGuard();
-      onSaved();
+      navigateIfFocused(onSaved);
     });
 
   // The form is the last thing on its step, and the keyboard would cover it.

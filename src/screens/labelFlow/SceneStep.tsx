@@ -44,7 +44,7 @@ export function SceneStep({
         value={labels.scene}
         error={sceneError}
         maxCharacterCount={MAX_SCENE_LENGTH}
-        placeholder="by the bowl"
+        placeholder="e.g. at the door"
         autoCapitalize="none"
         onChangeText={(scene) => onChange({ scene })}
       />

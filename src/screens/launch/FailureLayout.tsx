@@ -17,7 +17,7 @@ export function FailureLayout({
   const palette = usePalette();
   return (
     <SafeAreaView style={[styles.screen, { backgroundColor: palette.page }]}>
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         <EmptyState {...message} badge="warning">
           {children}
         </EmptyState>

@@ -19,10 +19,12 @@ type Props = {
   description: string;
 };
 
-/** Bars scaled to the highest count, which is written above its bar. */
+/** Bars scaled to the highest count, which is written above its bar unless it is tied. */
 export function BarChart({ counts, color, axisLabels, description }: Props): ReactNode {
   const palette = usePalette();
   const maxCount = Math.max(...counts, 1);
+
+  const hasSinglePeak = counts.indexOf(maxCount) === counts.lastIndexOf(maxCount);
 
   const getBarStyle = (count: number) =>
     count === 0
@@ -37,7 +39,7 @@ export function BarChart({ counts, color, axisLabels, description }: Props): Rea
       <View style={styles.bars}>
         {counts.map((count, index) => (
           <View key={index} style={styles.column}>
-            {index === counts.lastIndexOf(maxCount) && (
+            {count === maxCount && hasSinglePeak && (
               <AppText variant="axis" isMuted isNumeric isCentered style={styles.count}>
                 {count}
               </AppText>
@@ -58,10 +60,10 @@ export function BarChart({ counts, color, axisLabels, description }: Props): Rea
 }
 
 const styles = StyleSheet.create({
-  chart: { gap: spacing.xs + 2, marginTop: -spacing.sm },
+  chart: { gap: spacing.xs + 2 },
   bars: { minHeight: MAX_BAR_HEIGHT, flexDirection: 'row', alignItems: 'flex-end', gap: 3 },
   column: { flex: 1, gap: 2 },
-  count: { width: COUNT_LABEL_WIDTH, alignSelf: 'center' },
+  count: { minWidth: COUNT_LABEL_WIDTH, alignSelf: 'center' },
   bar: { borderRadius: radius.bar - 1 },
   axis: { flexDirection: 'row', justifyContent: 'space-between' },
 });

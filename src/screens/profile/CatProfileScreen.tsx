@@ -1,10 +1,8 @@
 import { router, Stack } from 'expo-router';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { deleteCat } from '@/actions/cats';
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
 import { EntryList } from '@/components/entryList/EntryList';
 import { HeaderButton, HeaderButtonGroup } from '@/components/HeaderButton';
 import { PortraitHeading } from '@/components/PortraitHeading';
@@ -13,6 +11,7 @@ import type { Cat } from '@/domain/types';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useConfirmedTask } from '@/hooks/useConfirmedTask';
+import { useFocusGuard } from '@/hooks/useFocusGuard';
 import { usePlayback } from '@/hooks/usePlayback';
 import { useScrollTitle } from '@/hooks/useScrollTitle';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -20,18 +19,22 @@ import { selectCatEntries } from '@/store/selectors';
 import { GUTTER, spacing } from '@/theme/metrics';
 import { formatEntryCount } from '@/utils/format';
 
+import { NoEntriesCard } from './NoEntriesCard';
 import { RankingCard } from './RankingCard';
 
 const AVATAR_SIZE = 104;
 
 export function CatProfileScreen({ cat }: { cat: Cat }): ReactNode {
   const dispatch = useAppDispatch();
+  const navigateIfFocused = useFocusGuard();
+
   const playback = usePlayback();
   const runConfirmedTask = useConfirmedTask();
   const { formatDate } = useCalendar();
   const paddingBottom = useBottomInset();
   const scrollProps = useScrollTitle(cat.name, AVATAR_SIZE + spacing.xxl);
   const entries = useAppSelector((state) => selectCatEntries(state, cat.id));
+  const [isDeleting, setIsDeleting] = useState(false);
   const countText = formatEntryCount(entries.length);
 
   const handleDelete = () => {
@@ -42,8 +45,9 @@ export function CatProfileScreen({ cat }: { cat: Cat }): ReactNode {
     };
     runConfirmedTask(confirmation, async () => {
       playback.stop();
-      await dispatch(deleteCat(cat.id));
-      router.back();
+      setIsDeleting(true);
+      await dispatch(deleteCat(cat.id)).finally(() => setIsDeleting(false));
+      navigateIfFocused(router.back);
     });
   };
 
@@ -58,37 +62,50 @@ export function CatProfileScreen({ cat }: { cat: Cat }): ReactNode {
     </HeaderButtonGroup>
   );
 
+  // Deleting thousands of entries takes seconds.
+  if (isDeleting)
+    return (
+      <ActivityIndicator aria-label={`Deleting ${cat.name}`} size="large" style={styles.progress} />
+    );
+
   return (
     <>
-      <Stack.Screen options={{ headerRight: renderActions }} />
-      <EntryList
-        {...scrollProps}
-        entries={entries}
-        hasCards
-        paddingBottom={paddingBottom}
-        header={
-          <View style={styles.header}>
-            <PortraitHeading
-              cat={cat}
-              avatarSize={AVATAR_SIZE}
-              title={cat.name}
-              subtitle={`Joined ${formatDate(parseCalendarDate(cat.joinedAt))} · ${countText}`}
-            />
-            {entries.length > 0 && <RankingCard catId={cat.id} entries={entries} />}
-          </View>
-        }
-        emptyState={
-          <EmptyState
-            title="No meows yet"
-            body={`After three entries, you'll see here what ${cat.name} most often says.`}
-            expression="asleep"
-          >
-            <Button label="Record a meow" onPress={() => router.navigate('/capture')} />
-          </EmptyState>
-        }
-      />
+      <Stack.Screen options={{ headerRight: isDeleting ? undefined : renderActions }} />
+      {isDeleting ? (
+        // Deleting thousands of entries takes seconds.
+        <ActivityIndicator
+          aria-label={`Deleting ${cat.name}`}
+          size="large"
+          style={styles.progress}
+        />
+      ) : (
+        <EntryList
+          {...scrollProps}
+          entries={entries}
+          hasCards
+          paddingBottom={paddingBottom}
+          header={
+            <View style={styles.header}>
+              <PortraitHeading
+                cat={cat}
+                avatarSize={AVATAR_SIZE}
+                title={cat.name}
+                subtitle={`Joined ${formatDate(parseCalendarDate(cat.joinedAt))} · ${countText}`}
+              />
+              {entries.length > 0 ? (
+                <RankingCard catId={cat.id} entries={entries} />
+              ) : (
+                <NoEntriesCard catName={cat.name} />
+              )}
+            </View>
+          }
+        />
+      )}
     </>
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: spacing.lg, paddingHorizontal: GUTTER } });
+const styles = StyleSheet.create({
+  progress: { flex: 1 },
+  header: { gap: spacing.lg, paddingHorizontal: GUTTER },
+});

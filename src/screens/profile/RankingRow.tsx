@@ -32,9 +32,7 @@ export function RankingRow({ row, totalCount, isTied, onPress }: Props): ReactNo
       <IconBadge icon={icon} color={color} size={38} />
       <View style={styles.content}>
         <View style={styles.texts}>
-          <AppText variant="subheading" style={styles.name}>
-            {name}
-          </AppText>
+          <AppText variant="subheading">{name}</AppText>
           {hasTag && (
             <View style={[styles.tag, { backgroundColor: palette.pageFill }]}>
               <AppText variant="axis" isMuted>
@@ -64,7 +62,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.sm, marginRight: -6 },
   content: { flex: 1, gap: 6, marginLeft: spacing.md, marginRight: spacing.xs },
   texts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
-  name: { maxWidth: '100%' },
+
   tag: { paddingHorizontal: 7, paddingVertical: 2, borderRadius: radius.pill },
   figures: { flexDirection: 'row', alignItems: 'baseline', gap: 6, marginLeft: 'auto' },
 });

@@ -71,7 +71,9 @@ function NoticeRow({
     <View accessible style={styles.row}>
       <AppText variant="subheading">{name}</AppText>
       <AppText variant="caption" isMuted selectable>
-        {[`${version} · ${license}`, copyright, sourceUrl].filter(Boolean).join('\n')}
+        {[version ? `${version} · ${license}` : license, copyright, sourceUrl]
+          .filter(Boolean)
+          .join('\n')}
       </AppText>
     </View>
   );

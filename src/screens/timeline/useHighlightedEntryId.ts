@@ -19,6 +19,7 @@ export function useHighlightedEntryId(): string | null {
     const timer = setTimeout(() => dispatch(highlightCleared()), HIGHLIGHT_DURATION_MS);
     return () => {
       clearTimeout(timer);
+      dispatch(highlightCleared());
     };
   }, [dispatch, entryId]);
 

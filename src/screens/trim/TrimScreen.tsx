@@ -15,11 +15,13 @@ import { MAX_CLIP_MS } from '@/domain/limits';
 import { getInitialSelection, getLengthMs, validateSelection } from '@/domain/selection';
 import type { Draft } from '@/domain/types';
 import { useConfirmedTask } from '@/hooks/useConfirmedTask';
+import { useFocusGuard } from '@/hooks/useFocusGuard';
 import { useServices } from '@/hooks/useServices';
 import { useTask } from '@/hooks/useTask';
 import { useAppDispatch } from '@/store/hooks';
 import { spacing } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
+import { DISCARD_DRAFT } from '@/utils/confirmations';
 import { PLAYBACK_FAILED } from '@/utils/errorMessages';
 import { formatDuration } from '@/utils/format';
 
@@ -29,21 +31,17 @@ import { TrimEditor } from './TrimEditor';
 import { useEnvelope } from './useEnvelope';
 import { useTrimRanges } from './useTrimRanges';
 
-const DISCARD_DRAFT = {
-  title: 'Discard this meow?',
-  body: "It hasn't been saved, and can't be brought back.",
-  confirmLabel: 'Discard',
-};
-
 export function TrimScreen({ draft }: { draft: Draft }): ReactNode {
   const palette = usePalette();
   const dispatch = useAppDispatch();
+  const navigateIfFocused = useFocusGuard();
+
   const { dialogs } = useServices();
   const runConfirmedTask = useConfirmedTask();
   const { runTask, isPending, errorMessage } = useTask();
   const envelopeState = useEnvelope(draft);
   const ranges = useTrimRanges(draft.totalMs);
-  const waveformHeight = Math.min(Math.round(useWindowDimensions().height * 0.22), 200);
+  const waveformHeight = Math.min(Math.round(useWindowDimensions().height * 0.26), 240);
 
   const { selection, applySelection } = ranges;
   const selectionError = validateSelection(selection);
@@ -58,13 +56,13 @@ export function TrimScreen({ draft }: { draft: Draft }): ReactNode {
   const handleNext = () =>
     runTask(async () => {
       await dispatch(trimDraft(draft.id, selection));
-      router.navigate(`/drafts/${draft.id}/label`);
+      navigateIfFocused(() => router.navigate(`/drafts/${draft.id}/label`));
     });
 
   const handleDiscard = () =>
     runConfirmedTask(DISCARD_DRAFT, async () => {
       await dispatch(discardDraft(draft.id));
-      router.dismissTo('/');
+      navigateIfFocused(() => router.dismissTo('/'));
     });
 
   return (
