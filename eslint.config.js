@@ -42,14 +42,20 @@ module.exports = defineConfig([
   expoConfig,
   {
     files: ['**/*.{ts,tsx}'],
+    settings: { 'import/internal-regex': '^@/' },
     rules: {
       '@typescript-eslint/consistent-type-imports': ['error', { disallowTypeAnnotations: false }],
       'no-empty': 'error',
+      // These are evaluated on first use, to keep them out of the launch.
+      '@typescript-eslint/no-require-imports': [
+        'error',
+        { allow: ['^mediabunny$', '^react-native-audio-api$'] },
+      ],
       'import/order': [
         'error',
         {
           groups: [['builtin', 'external'], 'internal', ['parent', 'sibling', 'index']],
-          pathGroups: [{ pattern: '@/**', group: 'internal' }],
+
           alphabetize: { order: 'asc', caseInsensitive: true },
           'newlines-between': 'always',
         },

@@ -23,16 +23,13 @@ const sharedOptions = {
 };
 
 // Tests that load React Native. They run once for each platform.
-const PLATFORM_TESTS = [
-  '<rootDir>/tests/acceptance/**/*.test.{ts,tsx}',
-  '<rootDir>/src/services/native/**/*.test.{ts,tsx}',
-];
+const PLATFORM_DIRECTORIES = ['<rootDir>/tests/acceptance/', '<rootDir>/src/services/native/'];
 
 const createPlatformProject = (platform) => ({
   ...sharedOptions,
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: PLATFORM_TESTS,
+  testMatch: PLATFORM_DIRECTORIES.map((directory) => `${directory}**/*.test.{ts,tsx}`),
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/tests/support/setUpPlatform.ts'],
 });
@@ -44,10 +41,8 @@ module.exports = {
       ...sharedOptions,
       displayName: 'node',
       testEnvironment: 'node',
-      testMatch: [
-        '<rootDir>/{src,tests}/**/*.test.ts',
-        ...PLATFORM_TESTS.map((glob) => `!${glob}`),
-      ],
+      testMatch: ['<rootDir>/{src,tests}/**/*.test.ts'],
+      testPathIgnorePatterns: PLATFORM_DIRECTORIES,
     },
     createPlatformProject('ios'),
     createPlatformProject('android'),
