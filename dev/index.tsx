@@ -1,7 +1,8 @@
 import '@expo/metro-runtime';
 
-import { AppRoot } from '@/AppRoot';
 import { registerRootComponent } from 'expo';
+
+import { AppRoot } from '@/AppRoot';
 
 import { setCondition, simulateIncomingCall } from './conditions';
 import { PhoneFrame } from './frame/PhoneFrame';

@@ -8,6 +8,11 @@
     <link rel="icon" href="data:," />
     <link rel="stylesheet" href="/page.css" />
     <link rel="stylesheet" href="/frame.css" />
+    <script>
+      // Where console.timeStamp exists, React's development build logs a diff of all changed props
+      // for the browser's profiler. For a list of 20,000 entries that takes most of a minute.
+      console.timeStamp = undefined;
+    </script>
   </head>
   <body>
     <div id="root"></div>

@@ -1,12 +1,13 @@
+import { parseISO } from 'date-fns/parseISO';
+import { subDays } from 'date-fns/subDays';
+import { subHours } from 'date-fns/subHours';
+
 import { toCalendarDate } from '@/domain/calendar';
 import { createBuiltinMeanings } from '@/domain/meanings';
 import { ALL_CATS, type Cat, type Entry } from '@/domain/types';
 import type { FilePath } from '@/services/types';
 import { getAudioPath, getPhotoPath } from '@/storage/paths';
 import { serializeDiary } from '@/storage/serialization';
-import { parseISO } from 'date-fns/parseISO';
-import { subDays } from 'date-fns/subDays';
-import { subHours } from 'date-fns/subHours';
 
 import { createClips } from './clips';
 import { drawPortrait, type Coat } from './portraits';

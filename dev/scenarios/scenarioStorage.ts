@@ -1,5 +1,6 @@
-import type { FilePath, KeyValueStore } from '@/services/types';
 import { clear, createStore, del, get, set, setMany } from 'idb-keyval';
+
+import type { FilePath, KeyValueStore } from '@/services/types';
 
 import { createKeyValueStore } from '../services/keyValueStore';
 import { PreviewFileSystem, type StoredFile } from '../services/PreviewFileSystem';

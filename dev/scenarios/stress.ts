@@ -1,6 +1,7 @@
+import { subMinutes } from 'date-fns/subMinutes';
+
 import { MAX_CAT_NAME_LENGTH, MAX_LABEL_NAME_LENGTH, MAX_SCENE_LENGTH } from '@/domain/validation';
 import { getDraftPath, type DraftFields } from '@/storage/paths';
-import { subMinutes } from 'date-fns/subMinutes';
 
 import { buildScenario, type CatDefinition, type ScenarioData } from './buildScenario';
 import { COATS } from './portraits';

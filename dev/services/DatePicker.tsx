@@ -1,8 +1,9 @@
-import type { DatePickerProps } from '@/services/types';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+
+import type { DatePickerProps } from '@/services/types';
 
 export function DatePicker({
   mode,

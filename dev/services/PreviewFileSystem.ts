@@ -1,5 +1,6 @@
-import type { ByteReader, ByteWriter, FilePath, FileSystem } from '@/services/types';
 import { entries, setMany, type UseStore } from 'idb-keyval';
+
+import type { ByteReader, ByteWriter, FilePath, FileSystem } from '@/services/types';
 
 import { assertDiskSpace, isConditionActive } from '../conditions';
 

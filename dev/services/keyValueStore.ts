@@ -1,5 +1,6 @@
-import type { KeyValueStore } from '@/services/types';
 import { del, getMany, keys, set, type UseStore } from 'idb-keyval';
+
+import type { KeyValueStore } from '@/services/types';
 
 import { assertDiskSpace } from '../conditions';
 

@@ -34,6 +34,11 @@ test('record, trim and label', async ({ preview, page, press, capture }) => {
   await press('Next');
   await press('by the bowl');
   await capture('label-scene');
+  await page.getByLabel('Scene (optional)').fill('x'.repeat(101));
+  await preview.fillDatePicker('time', '23:59');
+  await capture('label-future-time-and-long-scene');
+  await page.getByLabel('Scene (optional)').fill('by the bowl');
+  await preview.fillDatePicker('time', '00:00');
   await preview.setCondition('diskFull');
   await press('Save');
   await capture('label-not-enough-space');
@@ -53,6 +58,11 @@ test('microphone states', async ({ preview, page, press, capture }) => {
   await press('Record');
   await capture('capture-microphone-failed');
   await preview.setCondition('microphoneFails', false);
+  await press('Record');
+  await page.getByRole('timer').waitFor();
+  await preview.simulateIncomingCall();
+  await page.getByText('Too short').waitFor();
+  await capture('capture-too-short');
   await press('Record');
   await page.waitForTimeout(1500);
   await press('Stop recording');

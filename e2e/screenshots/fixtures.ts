@@ -1,6 +1,7 @@
 import path from 'node:path';
 
 import { test as previewTest } from '../support/fixtures';
+import { press } from '../support/steps';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 const ANIMATION_TIME_MS = 450;
@@ -34,8 +35,6 @@ export const test = previewTest.extend<Fixtures>({
   },
 
   press: async ({ page }, provide) => {
-    await provide((name, role = 'button') =>
-      page.getByRole(role, { name, exact: true }).first().click(),
-    );
+    await provide((name, role) => press(page, name, role));
   },
 });
