@@ -15,18 +15,14 @@ type Props = Message & {
   children?: ReactNode;
 };
 
-const MAX_ILLUSTRATION_SIZE = 168;
+const MIN_REGULAR_HEIGHT = 700;
 
 /** An illustration with an explanation, for empty, permission and error states. */
 export function EmptyState({ title, body, expression, badge, children }: Props): ReactNode {
-  const { height } = useWindowDimensions();
+  const isShortScreen = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
   return (
-    <View style={styles.container}>
-      <CatIllustration
-        size={Math.min(Math.round(height * 0.18), MAX_ILLUSTRATION_SIZE)}
-        expression={expression}
-        badge={badge}
-      />
+    <View style={[styles.container, isShortScreen && styles.shortContainer]}>
+      <CatIllustration size={isShortScreen ? 84 : 156} expression={expression} badge={badge} />
       <View style={styles.texts}>
         <AppText variant="title" role="heading" isCentered>
           {title}
@@ -48,6 +44,7 @@ const styles = StyleSheet.create({
     gap: 20,
     padding: spacing.lg,
   },
+  shortContainer: { gap: spacing.md, paddingVertical: 0 },
   texts: { width: '100%', maxWidth: 340, gap: spacing.sm },
   actions: { minWidth: 170, maxWidth: '100%', gap: spacing.sm },
 });

@@ -50,7 +50,7 @@ test.each([
 test('shows no message when the picker is cancelled', async () => {
   await importVideo(null);
 
-  expect(screen.getByText('Ready when your cat is')).toBeOnTheScreen();
+  expect(screen.getByText('Catch a meow')).toBeOnTheScreen();
 });
 
 test('shows the explainer when the library is denied', async () => {
@@ -83,7 +83,7 @@ test('Cancel ends the extraction and leaves no file', async () => {
   decoding.resolve([new Float32Array(32_000).fill(0.5)]);
   await advanceTime();
 
-  expect(screen.getByText('Ready when your cat is')).toBeOnTheScreen();
+  expect(screen.getByText('Catch a meow')).toBeOnTheScreen();
   expect(services.fileSystem.getPaths()).toEqual([]);
 });
 

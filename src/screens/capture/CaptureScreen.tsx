@@ -84,7 +84,7 @@ export function CaptureScreen({ startsImmediately }: { startsImmediately: boolea
       default:
         return (
           <EmptyState
-            title="Ready when your cat is"
+            title="Catch a meow"
             body="Record up to 60 seconds, then keep just the meow."
             expression="meowing"
           >

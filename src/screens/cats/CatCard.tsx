@@ -48,7 +48,7 @@ export function CatCard({ cat }: { cat: Cat }): ReactNode {
           </AppText>
           {topMeanings && (
             <View style={styles.summary}>
-              <MeaningChip meaning={topMeanings} numberOfLines={3} />
+              <MeaningChip meaning={topMeanings} numberOfLines={0} />
             </View>
           )}
         </View>

@@ -1,5 +1,5 @@
 import { useMemo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -12,7 +12,7 @@ import { MAX_SCENE_LENGTH } from '@/domain/validation';
 import { getRecentScenes } from '@/statistics/scenes';
 import { useAppSelector } from '@/store/hooks';
 import { selectCatEntries } from '@/store/selectors';
-import { spacing } from '@/theme/metrics';
+import { GUTTER, spacing } from '@/theme/metrics';
 
 import { StepTitle } from './StepTitle';
 
@@ -49,7 +49,13 @@ export function SceneStep({
         onChangeText={(scene) => onChange({ scene })}
       />
       {recentScenes.length > 0 && (
-        <View style={styles.scenes}>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.sceneRow}
+          contentContainerStyle={styles.scenes}
+        >
           {recentScenes.map((scene) => (
             <Button
               key={scene}
@@ -61,7 +67,7 @@ export function SceneStep({
               style={styles.scene}
             />
           ))}
-        </View>
+        </ScrollView>
       )}
       <Separator />
       <View style={styles.dateFields}>
@@ -79,7 +85,8 @@ export function SceneStep({
 }
 
 const styles = StyleSheet.create({
-  scenes: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  scene: { maxWidth: '100%' },
+  sceneRow: { flexGrow: 0, marginHorizontal: -GUTTER },
+  scenes: { gap: spacing.sm, paddingHorizontal: GUTTER },
+  scene: { maxWidth: 240 },
   dateFields: { gap: spacing.sm },
 });

@@ -4,11 +4,12 @@ import { useColorScheme } from 'react-native';
 
 import { runLaunchChecks } from '@/actions/launch';
 import { HeaderButton, HeaderButtonGroup } from '@/components/HeaderButton';
+import { HeaderTitle } from '@/components/HeaderTitle';
 import { useAppStateChange } from '@/hooks/useAppStateChange';
 import { usePlayback } from '@/hooks/usePlayback';
 import { useServices } from '@/hooks/useServices';
 import { useAppDispatch } from '@/store/hooks';
-import { typography } from '@/theme/typography';
+
 import { usePalette } from '@/theme/usePalette';
 import { getErrorMessage } from '@/utils/errorMessages';
 
@@ -29,7 +30,6 @@ export function AppStack(): ReactNode {
   usePlaybackLifecycle();
   useLaunchChecks();
 
-  const { fontFamily, fontSize } = typography.headline.style;
   // A swipe must not close a screen that holds a recording, or compete with a trim handle.
   const captureOptions = { ...getSurfaceOptions(palette.card), gestureEnabled: false };
 
@@ -40,7 +40,7 @@ export function AppStack(): ReactNode {
           ...getSurfaceOptions(palette.groupedPage),
           title: '',
           headerTitleAlign: 'center',
-          headerTitleStyle: { fontFamily, fontSize, fontWeight: 'normal', color: palette.text },
+          headerTitle: ({ children }) => <HeaderTitle text={children} />,
           headerShadowVisible: false,
           headerBackVisible: false,
           headerLeft: renderBackButton,

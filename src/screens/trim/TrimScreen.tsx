@@ -27,6 +27,7 @@ import { formatDuration } from '@/utils/format';
 
 import { EdgeStepper } from './EdgeStepper';
 import { EditorPlaceholder } from './EditorPlaceholder';
+import { getWaveformHeight } from './trackGeometry';
 import { TrimEditor } from './TrimEditor';
 import { useEnvelope } from './useEnvelope';
 import { useTrimRanges } from './useTrimRanges';
@@ -41,7 +42,7 @@ export function TrimScreen({ draft }: { draft: Draft }): ReactNode {
   const { runTask, isPending, errorMessage } = useTask();
   const envelopeState = useEnvelope(draft);
   const ranges = useTrimRanges(draft.totalMs);
-  const waveformHeight = Math.min(Math.round(useWindowDimensions().height * 0.26), 240);
+  const waveformHeight = getWaveformHeight(useWindowDimensions().height);
 
   const { selection, applySelection } = ranges;
   const selectionError = validateSelection(selection);

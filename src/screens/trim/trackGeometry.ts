@@ -1,4 +1,4 @@
-import { getLengthMs } from '@/domain/selection';
+import { clampValue, getLengthMs } from '@/domain/selection';
 import type { TimeRange } from '@/domain/types';
 import { spacing } from '@/theme/metrics';
 
@@ -9,6 +9,11 @@ export const HANDLE_WIDTH = 18;
  * a handle out of the zone in which Android starts its back gesture.
  */
 export const TRACK_INSET = HANDLE_WIDTH + spacing.lg;
+
+/** The waveform takes the height that the screen's other controls leave. */
+export function getWaveformHeight(windowHeight: number): number {
+  return clampValue(Math.round((windowHeight - 400) / 2), 96, 260);
+}
 
 export function getTrackX(timeMs: number, visibleRange: TimeRange, trackWidth: number): number {
   'worklet';
