@@ -12,6 +12,14 @@ export function createEmptyRoot(): Root {
   return { cats: [], meanings, homeFilter: ALL_CATS };
 }
 
+/** JSON.parse allocates each `catId`. With one string per cat, a filter takes a third of the time. */
+function internCatIds(root: Root, shards: Map<string, Shard>): void {
+  const catIds = new Map(root.cats.map(({ id }) => [id, id]));
+  for (const { entries } of shards.values()) {
+    for (const entry of entries) entry.catId = catIds.get(entry.catId) ?? entry.catId;
+  }
+}
+
 /** Reads and validates every stored value. It writes nothing, so it also works on a full disk. */
 export async function readDiary(
   keyValueStore: KeyValueStore,
@@ -30,7 +38,10 @@ export async function readDiary(
     const value = values.get(key) ?? null;
     if (value !== null) shards.set(key, parseShard(value));
   }
-  if (root) return { root, shards };
+  if (root) {
+    internCatIds(root, shards);
+    return { root, shards };
+  }
 
   // Android deletes a database that fails to open, which must not look like a fresh install.
   const audioCount = (await fileSystem.list(AUDIO_DIRECTORY)).length;
