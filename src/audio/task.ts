@@ -3,6 +3,8 @@ import { AppError } from '@/domain/AppError';
 import type { TaskOptions } from './types';
 
 const TIME_SLICE_MS = 16;
+// Each report renders a screen, on the thread that also does the work.
+const MIN_PROGRESS_STEP = 0.02;
 
 export function throwIfCancelled({ signal }: TaskOptions): void {
   if (signal?.aborted) throw new AppError('cancelled', 'signal was aborted');
@@ -27,9 +29,13 @@ export function getStepOptions(
  */
 export function createCheckpoint(options: TaskOptions): (fraction: number) => Promise<void> {
   let sliceStartTime = Date.now();
+  let reportedFraction = -Infinity;
   return async (fraction) => {
     if (Date.now() - sliceStartTime >= TIME_SLICE_MS) {
-      options.onProgress?.(fraction);
+      if (fraction - reportedFraction >= MIN_PROGRESS_STEP) {
+        reportedFraction = fraction;
+        options.onProgress?.(fraction);
+      }
       await new Promise((resolve) => setTimeout(resolve, 0));
       sliceStartTime = Date.now();
     }

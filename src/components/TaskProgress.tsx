@@ -21,7 +21,7 @@ export function TaskProgress({ label, fraction }: { label: string; fraction: num
       aria-valuenow={percentage}
       style={styles.progress}
     >
-      <ProgressBar fraction={fraction} color={palette.accent} />
+      <ProgressBar fraction={fraction} color={palette.accent} trackColor={palette.separator} />
       <AppText variant="secondary" isMuted isNumeric isCentered>
         {percentage}%
       </AppText>

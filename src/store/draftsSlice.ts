@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { compareStrings } from '@/domain/entryOrder';
-import type { Clip, EntryLabels } from '@/domain/types';
+import type { Clip, EntryLabels, TimeRange } from '@/domain/types';
 import type { StoredDraft } from '@/storage/paths';
 
 import { diaryChanged } from './diarySlice';
@@ -9,11 +9,17 @@ import { diaryChanged } from './diarySlice';
 export type DraftsState = {
   /** Most recently created first. */
   drafts: StoredDraft[];
+  selectionsByDraftId: Record<string, TimeRange | undefined>;
   labelsByDraftId: Record<string, Partial<EntryLabels> | undefined>;
   clipsByDraftId: Record<string, Clip | undefined>;
 };
 
-const initialState: DraftsState = { drafts: [], labelsByDraftId: {}, clipsByDraftId: {} };
+const initialState: DraftsState = {
+  drafts: [],
+  selectionsByDraftId: {},
+  labelsByDraftId: {},
+  clipsByDraftId: {},
+};
 
 function compareDrafts(left: StoredDraft, right: StoredDraft): number {
   return compareStrings(right.createdAt, left.createdAt) || compareStrings(right.id, left.id);
@@ -34,8 +40,15 @@ const draftsSlice = createSlice({
     },
     draftRemoved(state, { payload: draftId }: PayloadAction<string>) {
       state.drafts = state.drafts.filter(({ id }) => id !== draftId);
+      delete state.selectionsByDraftId[draftId];
       delete state.labelsByDraftId[draftId];
       delete state.clipsByDraftId[draftId];
+    },
+    draftSelectionChanged(
+      state,
+      { payload }: PayloadAction<{ draftId: string; selection: TimeRange }>,
+    ) {
+      state.selectionsByDraftId[payload.draftId] = payload.selection;
     },
     draftLabelsChanged(
       state,
@@ -61,5 +74,11 @@ const draftsSlice = createSlice({
 });
 
 export const draftsReducer = draftsSlice.reducer;
-export const { draftsListed, draftAdded, draftRemoved, draftLabelsChanged, draftClipChanged } =
-  draftsSlice.actions;
+export const {
+  draftsListed,
+  draftAdded,
+  draftRemoved,
+  draftSelectionChanged,
+  draftLabelsChanged,
+  draftClipChanged,
+} = draftsSlice.actions;

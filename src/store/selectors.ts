@@ -8,6 +8,7 @@ import {
   type EntryLabels,
   type HomeFilter,
   type Meaning,
+  type TimeRange,
 } from '@/domain/types';
 import type { StoredDraft } from '@/storage/paths';
 
@@ -92,6 +93,10 @@ export function selectDrafts(state: RootState): readonly StoredDraft[] {
 
 export function selectDraft(state: RootState, draftId: string): StoredDraft | undefined {
   return state.drafts.drafts.find((draft) => draft.id === draftId);
+}
+
+export function selectDraftSelection(state: RootState, draftId: string): TimeRange | undefined {
+  return state.drafts.selectionsByDraftId[draftId];
 }
 
 export function selectDraftLabels(

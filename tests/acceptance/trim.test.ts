@@ -89,6 +89,15 @@ describe('a 10 s draft', () => {
     expect(getSelection()).toEqual(['2.0 s', '10.0 s']);
   });
 
+  test('keeps the selection when the draft is closed and opened again', async () => {
+    await dragSelection('start-handle', 2000);
+
+    await press('Later');
+    await press(/unfinished meow/);
+
+    expect(getSelection()).toEqual(['2.0 s', '10.0 s']);
+  });
+
   test('deletes the file after Discard is confirmed', async () => {
     await press('Discard');
     await answerConfirmation(true);

@@ -45,7 +45,8 @@ export function EntryRow({ entry, waveformBackground }: Props): ReactNode {
   const duration = clip ? formatDuration(entry.durationMs) : 'Audio missing';
   const timing = (
     <View style={isCompact ? styles.inlineTiming : styles.stackedTiming}>
-      <AppText variant="caption" isMuted isNumeric numberOfLines={1}>
+      <AppText variant="caption" isMuted isNumeric numberOfLines={1} style={styles.time}>
+        {' '}
         {time}
       </AppText>
       <AppText
@@ -53,7 +54,6 @@ export function EntryRow({ entry, waveformBackground }: Props): ReactNode {
         isNumeric
         numberOfLines={1}
         color={clip ? palette.secondaryText : palette.destructive}
-        style={styles.duration}
       >
         {duration}
       </AppText>
@@ -127,7 +127,7 @@ const styles = StyleSheet.create({
   labels: { flex: 1, gap: ROW_LINE_GAP, marginLeft: spacing.md },
   stackedTiming: { alignItems: 'flex-end', gap: 2, marginLeft: spacing.sm },
   inlineTiming: { flexDirection: 'row', gap: spacing.sm },
-  duration: { flexShrink: 1 },
+  time: { flexShrink: 1 },
   expansion: { overflow: 'hidden', paddingLeft: ROW_TEXT_INSET, paddingRight: GUTTER },
   waveform: { marginTop: spacing.xs, paddingHorizontal: spacing.md, borderRadius: radius.inset },
 });

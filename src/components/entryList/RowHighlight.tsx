@@ -8,6 +8,7 @@ import Animated, {
   ReduceMotion,
 } from 'react-native-reanimated';
 
+import { spacing } from '@/theme/metrics';
 import { getTint } from '@/theme/palettes';
 import { usePalette } from '@/theme/usePalette';
 
@@ -28,7 +29,15 @@ export function RowHighlight(): ReactNode {
   return (
     <Animated.View
       testID="row-highlight"
-      style={[StyleSheet.absoluteFill, { backgroundColor: getTint(palette.accent) }, opacityStyle]}
+      style={[
+        StyleSheet.absoluteFill,
+        {
+          backgroundColor: getTint(palette.accent),
+          borderLeftColor: palette.accent,
+          borderLeftWidth: spacing.xs,
+        },
+        opacityStyle,
+      ]}
     />
   );
 }

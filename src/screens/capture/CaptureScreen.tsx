@@ -76,7 +76,7 @@ export function CaptureScreen({ startsImmediately }: { startsImmediately: boolea
         );
       case 'failed':
         return (
-          <EmptyState {...state.message} badge={state.source === 'mic' ? 'microphoneOff' : 'video'}>
+          <EmptyState {...state.message} badge={state.source === 'mic' ? 'microphone' : 'video'}>
             {state.source === 'mic' && <Button label="Try again" onPress={retryRecording} />}
             {importButton}
           </EmptyState>

@@ -15,7 +15,7 @@ import { spacing } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 import { formatDuration } from '@/utils/format';
 
-const DATE_COLUMN_WIDTH = 78;
+const DATE_COLUMN_WIDTH = 94;
 
 type Props = { entry: Entry; color: string; isFirst: boolean; isLast: boolean };
 

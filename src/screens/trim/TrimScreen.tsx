@@ -41,7 +41,7 @@ export function TrimScreen({ draft }: { draft: Draft }): ReactNode {
   const runConfirmedTask = useConfirmedTask();
   const { runTask, isPending, errorMessage } = useTask();
   const envelopeState = useEnvelope(draft);
-  const ranges = useTrimRanges(draft.totalMs);
+  const ranges = useTrimRanges(draft);
   const waveformHeight = getWaveformHeight(useWindowDimensions().height);
 
   const { selection, applySelection } = ranges;

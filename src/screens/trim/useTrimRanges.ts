@@ -2,8 +2,11 @@ import { useState } from 'react';
 import { useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 
 import { getInitialSelection, getZoomedRange } from '@/domain/selection';
-import type { TimeRange } from '@/domain/types';
+import type { Draft, TimeRange } from '@/domain/types';
 import { usePlayback } from '@/hooks/usePlayback';
+import { draftSelectionChanged } from '@/store/draftsSlice';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { selectDraftSelection } from '@/store/selectors';
 import { playHaptic } from '@/utils/haptics';
 
 /**
@@ -19,13 +22,15 @@ export type TrimRanges = {
   /** Reports a selection that a drag has not released yet. */
   reportSelection: (selection: TimeRange) => void;
   reportVisibleRange: (range: TimeRange) => void;
-  /** Sets the selection and zooms to it. */
+  /** Sets the selection, zooms to it, and keeps it for when the draft is opened again. */
   applySelection: (selection: TimeRange) => void;
 };
 
-export function useTrimRanges(totalMs: number): TrimRanges {
+export function useTrimRanges({ id: draftId, totalMs }: Draft): TrimRanges {
+  const dispatch = useAppDispatch();
+  const appliedSelection = useAppSelector((state) => selectDraftSelection(state, draftId));
   const playback = usePlayback();
-  const [selection, setSelection] = useState(() => getInitialSelection(totalMs));
+  const [selection, setSelection] = useState(appliedSelection ?? getInitialSelection(totalMs));
   const [visibleRange, setVisibleRange] = useState(() => getZoomedRange(selection, totalMs));
   const sharedSelection = useSharedValue(selection);
   const sharedVisibleRange = useSharedValue(visibleRange);
@@ -39,6 +44,7 @@ export function useTrimRanges(totalMs: number): TrimRanges {
   const applySelection = (nextSelection: TimeRange) => {
     const zoomedRange = getZoomedRange(nextSelection, totalMs);
     reportSelection(nextSelection);
+    dispatch(draftSelectionChanged({ draftId, selection: nextSelection }));
     setVisibleRange(zoomedRange);
     sharedSelection.set(nextSelection);
     sharedVisibleRange.set(withTiming(zoomedRange, { duration: 220 }));
