@@ -21,7 +21,7 @@ function runScript(scriptId: string, args: string[], cwd = PROJECT_ROOT): string
   });
 }
 
-export function createTempDirectory(): string {
+function createTempDirectory(): string {
   const directory = mkdtempSync(path.join(tmpdir(), 'cat-meow-diary-'));
   process.on('exit', () => rmSync(directory, { recursive: true }));
   return directory;

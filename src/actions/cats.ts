@@ -1,3 +1,4 @@
+import { getNextSortOrder } from '@/domain/cats';
 import { normalizeText } from '@/domain/text';
 import { ALL_CATS, type CalendarDate, type Cat, type HomeFilter } from '@/domain/types';
 import { validateCatName, validateJoinedDate } from '@/domain/validation';
@@ -27,7 +28,7 @@ function applyCatInput(cats: readonly Cat[], { id, name, joinedAt, photo }: CatI
     photoUri: photoUris[photo.type],
     joinedAt,
     createdAt: oldCat?.createdAt ?? new Date().toISOString(),
-    sortOrder: oldCat?.sortOrder ?? Math.max(-1, ...cats.map((cat) => cat.sortOrder)) + 1,
+    sortOrder: oldCat?.sortOrder ?? getNextSortOrder(cats),
   };
   return oldCat ? cats.map((cat) => (cat === oldCat ? newCat : cat)) : [...cats, newCat];
 }
@@ -41,9 +42,10 @@ export function cleanUpPhotos({ fileSystem, storage, dispatch }: ActionContext):
 /** Adds the cat with `input.id`, or updates it. The caller deletes the file of a new photo. */
 export function saveCat(input: CatInput): AppThunk {
   return createQueuedThunk(async (context) => {
-    const { fileSystem, storage, dispatch } = context;
+    const { fileSystem, storage, dispatch, getState } = context;
     assertValid(validateCatName(input.name));
-    assertValid(validateJoinedDate(input.joinedAt, new Date()));
+    const storedDate = selectCat(getState(), input.id)?.joinedAt;
+    assertValid(validateJoinedDate(input.joinedAt, new Date(), storedDate));
 
     const cats = applyCatInput(storage.getDiary().cats, input);
     const writeRecord = () => storage.updateRoot({ cats });

@@ -1,7 +1,8 @@
 import { readDurationMs } from '@/audio/readDuration';
 import { trimAudio } from '@/audio/trimAudio';
 import { AppError, hasErrorCode } from '@/domain/AppError';
-import { MAX_CLIP_MS, MAX_RECORDING_MS, MIN_CLIP_MS } from '@/domain/limits';
+import { MAX_RECORDING_MS, MIN_CLIP_MS } from '@/domain/limits';
+import { validateSelection } from '@/domain/selection';
 import type { Draft, TimeRange } from '@/domain/types';
 import type { FilePath, FileSystem } from '@/services/types';
 import { runCleanup } from '@/storage/errors';
@@ -11,7 +12,7 @@ import type { AppThunk } from '@/store/createAppStore';
 import { draftAdded, draftClipChanged, draftRemoved } from '@/store/draftsSlice';
 import { selectDraft } from '@/store/selectors';
 
-import { assertInput } from './assertions';
+import { assertInput, assertValid } from './assertions';
 import { createQueuedThunk } from './createQueuedThunk';
 
 /** Moves the audio file at `path` into the drafts. */
@@ -27,9 +28,9 @@ export function createDraft(path: FilePath, fields: Omit<Draft, 'tempUri'>): App
 
 async function readRecordingDurationMs(fileSystem: FileSystem, path: FilePath): Promise<number> {
   try {
-    return await readDurationMs(fileSystem, path);
+    // A meow cannot be recorded again, so one failed read must not reject an intact file.
+    return await readDurationMs(fileSystem, path).catch(() => readDurationMs(fileSystem, path));
   } catch (cause) {
-    // The file stays until the 24 h purge: the cause can be a failed read of an intact recording.
     throw new AppError('recording_unreadable', `Cannot read the recording "${path}"`, { cause });
   }
 }
@@ -60,15 +61,8 @@ export function trimDraft(draftId: string, range: TimeRange): AppThunk {
     const { dispatch, getState } = context;
     const draft = selectDraft(getState(), draftId);
     assertInput(draft, 'This meow was already saved or discarded.');
-    const { startMs, endMs } = range;
-    const durationMs = endMs - startMs;
-    assertInput(
-      startMs >= 0 &&
-        endMs <= draft.totalMs &&
-        durationMs >= MIN_CLIP_MS &&
-        durationMs <= MAX_CLIP_MS,
-      'Select between 0.5 and 60 seconds.',
-    );
+    assertValid(validateSelection(range));
+    assertInput(range.startMs >= 0 && range.endMs <= draft.totalMs, 'Select a part of the sound.');
 
     dispatch(draftClipChanged({ draftId, clip: undefined }));
     try {

@@ -18,12 +18,12 @@ import { entryHighlighted } from '@/store/sessionSlice';
 import { assertInput, assertValid } from './assertions';
 import { type ActionContext, createQueuedThunk } from './createQueuedThunk';
 
-function parseLabels(state: RootState, labels: EntryLabels): EntryLabels {
+function parseLabels(state: RootState, labels: EntryLabels, storedTime?: string): EntryLabels {
   const { catId, meaningId, scene, occurredAt } = labels;
   assertInput(selectCat(state, catId), 'Choose a cat.');
   assertInput(selectMeaning(state, meaningId), 'Choose a meaning.');
   assertValid(validateScene(scene));
-  assertValid(validateEventTime(occurredAt, new Date()));
+  assertValid(validateEventTime(occurredAt, new Date(), storedTime));
   return { catId, meaningId, scene: normalizeText(scene), occurredAt };
 }
 
@@ -63,7 +63,7 @@ export function updateEntryLabels(entryId: string, labels: EntryLabels): AppThun
   return createQueuedThunk(async ({ storage, getState }) => {
     const entry = storage.findEntry(entryId);
     assertInput(entry, 'This entry was deleted.');
-    await storage.putEntries([{ ...entry, ...parseLabels(getState(), labels) }]);
+    await storage.putEntries([{ ...entry, ...parseLabels(getState(), labels, entry.occurredAt) }]);
   });
 }
 

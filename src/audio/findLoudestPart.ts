@@ -62,7 +62,8 @@ function findCallRange(stepPeaks: readonly number[], call: Call, noiseFloor: num
   return { startMs: startIndex * TIME_STEP_MS, endMs: endIndex * TIME_STEP_MS };
 }
 
-function clamp(value: number, min: number, max: number): number {
+/** Unlike `clampValue`, it returns `min` when `min` exceeds `max`. */
+function clampPreferringMin(value: number, min: number, max: number): number {
   return Math.max(min, Math.min(value, max));
 }
 
@@ -70,9 +71,13 @@ function clamp(value: number, min: number, max: number): number {
 function toValidSelection(range: TimeRange, anchorMs: number, totalMs: number): TimeRange {
   const paddedStartMs = Math.max(0, range.startMs - PADDING_MS);
   const paddedEndMs = Math.min(totalMs, range.endMs + PADDING_MS);
-  const durationMs = clamp(paddedEndMs - paddedStartMs, MIN_CLIP_MS, MAX_CLIP_MS);
-  const startMs = clamp(anchorMs - MAX_CLIP_MS / 2, paddedStartMs, paddedEndMs - durationMs);
-  const boundedStartMs = clamp(startMs, 0, totalMs - durationMs);
+  const durationMs = clampPreferringMin(paddedEndMs - paddedStartMs, MIN_CLIP_MS, MAX_CLIP_MS);
+  const startMs = clampPreferringMin(
+    anchorMs - MAX_CLIP_MS / 2,
+    paddedStartMs,
+    paddedEndMs - durationMs,
+  );
+  const boundedStartMs = clampPreferringMin(startMs, 0, totalMs - durationMs);
   return { startMs: boundedStartMs, endMs: boundedStartMs + durationMs };
 }
 

@@ -32,18 +32,10 @@ type Props = {
   onLongPress?: () => void;
   /** While set, the button is a stop square inside an arc that shows this time. */
   elapsedMs?: SharedValue<number>;
-  isDisabled?: boolean;
 };
 
 /** The red record button. */
-export function CaptureButton({
-  label,
-  hint,
-  onPress,
-  onLongPress,
-  elapsedMs,
-  isDisabled,
-}: Props): ReactNode {
+export function CaptureButton({ label, hint, onPress, onLongPress, elapsedMs }: Props): ReactNode {
   const palette = usePalette();
   const isRecording = elapsedMs !== undefined;
   const scale = useSharedValue(0.8);
@@ -66,7 +58,7 @@ export function CaptureButton({
       accessibilityHint={hint}
       onPress={onPress}
       onLongPress={onLongPress}
-      disabled={isDisabled}
+
       style={styles.button}
     >
       {elapsedMs && <ElapsedArc elapsedMs={elapsedMs} />}

@@ -12,12 +12,19 @@ import { usePalette } from '@/theme/usePalette';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
-type Props = { cat: Pick<Cat, 'id' | 'name' | 'photoUri'>; size: number };
+type Props = { cat: Pick<Cat, 'id' | 'name' | 'photoUri' | 'sortOrder'>; size: number };
 
-function pickColor(catId: string, colors: string[]): string {
-  const checksum = Array.from(catId).reduce((sum, character) => sum + character.charCodeAt(0), 0);
-  return colors[checksum % colors.length];
-}
+// Ordered so that cats added one after another get distant hues.
+const COLOR_KEYS = [
+  'hungry',
+  'wants_to_go_out',
+  'scared',
+  'wants_attention',
+  'wants_water',
+  'greeting',
+  'hunting_excitement',
+  'sleepy',
+] as const;
 
 /** The cat's photo. Without one, or when it fails to load, its initials on a color of its own. */
 export function CatAvatar({ cat, size }: Props): ReactNode {
@@ -42,7 +49,7 @@ export function CatAvatar({ cat, size }: Props): ReactNode {
   }
 
   const initials = getInitials(cat.name);
-  const backgroundColor = pickColor(cat.id, Object.values(palette.meanings));
+  const backgroundColor = palette.meanings[COLOR_KEYS[cat.sortOrder % COLOR_KEYS.length]];
   return (
     <View aria-hidden style={[frame, { backgroundColor }]}>
       {initials ? (

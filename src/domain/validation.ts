@@ -29,16 +29,30 @@ export function validateCatName(name: string): string | null {
   return validateName(name, MAX_CAT_NAME_LENGTH);
 }
 
-export function validateJoinedDate(joinedAt: CalendarDate, now: Date): string | null {
-  return joinedAt > toCalendarDate(now) ? "The joined date can't be in the future." : null;
+/** `storedDate` stays valid when travel or a clock change has put it in the future. */
+export function validateJoinedDate(
+  joinedAt: CalendarDate,
+  now: Date,
+  storedDate?: CalendarDate,
+): string | null {
+  return joinedAt !== storedDate && joinedAt > toCalendarDate(now)
+    ? "The joined date can't be in the future."
+    : null;
 }
 
 export function validateScene(scene: string): string | null {
   return validateLength(scene, MAX_SCENE_LENGTH);
 }
 
-export function validateEventTime(occurredAt: Timestamp, now: Date): string | null {
-  return occurredAt > now.toISOString() ? "The time can't be in the future." : null;
+/** `storedTime` stays valid when a clock change has put it in the future. */
+export function validateEventTime(
+  occurredAt: Timestamp,
+  now: Date,
+  storedTime?: Timestamp,
+): string | null {
+  return occurredAt !== storedTime && occurredAt > now.toISOString()
+    ? "The time can't be in the future."
+    : null;
 }
 
 export function findMeaningByName(name: string, meanings: readonly Meaning[]): Meaning | undefined {

@@ -16,6 +16,8 @@ import { useAppStateChange } from './useAppStateChange';
 
 type Calendar = DateFormats & { today: Date };
 
+const POLL_INTERVAL_MS = 10_000;
+
 const CalendarContext = createContext<Calendar | null>(null);
 
 // The result changes at midnight and with the time zone.
@@ -28,11 +30,11 @@ export function CalendarProvider({ children }: PropsWithChildren): ReactNode {
 
   useAppStateChange(() => setTodayStartMs(getTodayStartMs()));
 
+  // Polling, unlike one timer for midnight, also follows a change of the clock.
   useEffect(() => {
-    const delayMs = getDayStart(new Date(), 1).getTime() - Date.now();
-    const timer = setTimeout(() => setTodayStartMs(getTodayStartMs()), delayMs + 1000);
-    return () => clearTimeout(timer);
-  }, [todayStartMs]);
+    const timer = setInterval(() => setTodayStartMs(getTodayStartMs()), POLL_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, []);
 
   const calendar = useMemo(() => {
     const today = new Date(todayStartMs);

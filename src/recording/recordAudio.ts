@@ -2,7 +2,7 @@ import { AppError } from '@/domain/AppError';
 import { MAX_RECORDING_MS } from '@/domain/limits';
 import type { FilePath, Recorder, Recording, RecordingStatus } from '@/services/types';
 
-export const POLL_INTERVAL_MS = 50;
+const POLL_INTERVAL_MS = 50;
 
 // A file can be shorter than the recorder's timer, so recording continues past the limit and the
 // draft is cut to it. The device's own limit applies only when JavaScript timers stall.

@@ -47,7 +47,7 @@ export async function deleteEntryFiles(
   for (const draft of await listDrafts(fileSystem)) {
     if (entryIds.includes(draft.id)) await deleteDraftFiles(fileSystem, draft, { isSaved: true });
   }
-  for (const entryId of entryIds) await fileSystem.delete(getAudioPath(entryId));
+  await Promise.all(entryIds.map((entryId) => fileSystem.delete(getAudioPath(entryId))));
 }
 
 export async function purgeTempFiles(fileSystem: FileSystem): Promise<void> {

@@ -129,6 +129,15 @@ describe('a cat with a photo', () => {
     expect(services.fileSystem.getPaths()).toEqual([PHOTO_PATH]);
   });
 
+  test('can be renamed after the clock was set back before its joined date', async () => {
+    jest.setSystemTime(new Date('2024-03-14T12:00:00Z'));
+    typeText('Name', 'Mochi');
+
+    await press('Save');
+
+    expect(screen.getByRole('heading', { name: 'Mochi' })).toBeOnTheScreen();
+  });
+
   test('removes the photo and its file', async () => {
     await press('Remove photo');
     await press('Save');

@@ -8,6 +8,7 @@ import {
   getRowNames,
   goBack,
   launchApp,
+  openSceneStep,
   press,
   relaunchApp,
   services,
@@ -17,6 +18,12 @@ import { adjustSlider, createEntries, dragGesture, getSlider, MISO, TOFU } from 
 
 const [ENTRY] = createEntries(['hungry'], { scene: 'by the bowl' });
 const SCRUBBER = 'Playback position';
+
+async function changeMeaningToAngry() {
+  await press('Meaning, Hungry');
+  await choose('Angry');
+  await press('Save');
+}
 
 beforeEach(async () => {
   await launchApp({ cats: [MISO, TOFU], entries: [ENTRY] });
@@ -51,7 +58,7 @@ test('edits the labels through the three steps', async () => {
   await choose('Tofu');
   await press('Next');
   await choose('Scared');
-  await press('Next');
+  await openSceneStep();
   typeText('Scene (optional)', 'thunder');
   await press('Save');
 
@@ -61,10 +68,7 @@ test('edits the labels through the three steps', async () => {
 });
 
 test('saves one changed label from its own step', async () => {
-  await press('Meaning, Hungry');
-  await choose('Angry');
-
-  await press('Save');
+  await changeMeaningToAngry();
 
   expect(getButton('Meaning, Angry')).toBeOnTheScreen();
 });
@@ -102,16 +106,29 @@ test('reports a failed deletion and keeps the entry', async () => {
   expect(services.fileSystem.getPaths('audio')).toEqual([ENTRY.audioUri]);
 });
 
-test('an entry with missing audio can be edited but not played', async () => {
-  services.fileSystem.removeFile(ENTRY.audioUri);
-  await relaunchApp();
-  await press(/^Miso, Hungry/);
+describe('an entry with missing audio', () => {
+  beforeEach(async () => {
+    services.fileSystem.removeFile(ENTRY.audioUri);
+    await relaunchApp();
+    await press(/^Miso, Hungry/);
+  });
 
-  await press('Meaning, Hungry');
-  await choose('Angry');
-  await press('Save');
+  test('cannot be played', () => {
+    expect(screen.getByText('Audio missing')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Play clip' })).toBeNull();
+  });
+
+  test('can be edited', async () => {
+    await changeMeaningToAngry();
+
+    expect(getButton('Meaning, Angry')).toBeOnTheScreen();
+  });
+});
+
+test('can be relabelled after the clock was set back before its time', async () => {
+  jest.setSystemTime(new Date('2027-01-09T12:00:00Z'));
+
+  await changeMeaningToAngry();
 
   expect(getButton('Meaning, Angry')).toBeOnTheScreen();
-  expect(screen.getByText('Audio missing')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Play clip' })).toBeNull();
 });

@@ -3,6 +3,7 @@ import { AccessibilityInfo, Platform } from 'react-native';
 
 import {
   advanceTime,
+  choose,
   getButton,
   getRowNames,
   goBack,
@@ -79,6 +80,15 @@ describe('step 2', () => {
       'Hunting excitement',
       'Door',
     ]);
+  });
+
+  test('does not save for a double tap on Next', async () => {
+    await choose('Hungry');
+
+    await press('Next');
+    await press('Save');
+
+    expect(screen.getByText('Where and when?')).toBeOnTheScreen();
   });
 
   test('selects a label that is added inline', async () => {

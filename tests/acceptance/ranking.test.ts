@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import {
+  advanceTime,
   answerConfirmation,
   choose,
   getButton,
@@ -32,6 +33,19 @@ test('a cat without entries invites a recording', async () => {
   await openProfileWith([]);
 
   expect(screen.getByText('No meows yet')).toBeOnTheScreen();
+});
+
+test('recording from a profile preselects that cat', async () => {
+  await launchApp({ cats: [MISO, TOFU], homeFilter: 'miso' });
+  await openProfile('Tofu');
+
+  await press('Record a meow');
+  await press('Record');
+  await advanceTime(600);
+  await press('Stop recording');
+  await press('Next');
+
+  expect(screen.getByRole('radio', { name: 'Tofu' })).toBeChecked();
 });
 
 test('2 entries show counts without percentages or tags', async () => {
@@ -110,6 +124,7 @@ describe('the ranking follows at once when an entry is', () => {
     await press(/^Miso, Angry, 11:00/);
     await press(row);
     await edit();
+    await advanceTime(400);
     await press('Save');
     await press('Back');
   }

@@ -125,6 +125,14 @@ test('the handles follow a file that is shorter than the timer showed', async ()
   expect(getSelection()).toEqual(['0.0 s', '2.2 s']);
 });
 
+test('keeps a recording whose first read fails', async () => {
+  services.faults.schedule('fail', /^openReader/);
+
+  await recordMeow(2000);
+
+  expect(screen.getByText('selected of 2.0 s')).toBeOnTheScreen();
+});
+
 test('a retry after a failed write keeps the same recording', async () => {
   services.faults.schedule('fail', /^move/);
   await recordMeow(2000);
@@ -135,14 +143,17 @@ test('a retry after a failed write keeps the same recording', async () => {
   expect(services.recorder.startCount).toBe(1);
 });
 
-test('asks before it drops a recording that could not be stored', async () => {
-  services.faults.schedule('fail', /^move/);
-  await recordMeow(2000);
+test.each(['Close', 'Record', 'Import from video'])(
+  '%s asks before it drops a recording that could not be stored',
+  async (buttonName) => {
+    services.faults.schedule('fail', /^move/);
+    await recordMeow(2000);
 
-  await press('Close');
+    await press(buttonName);
 
-  expect(services.dialogs.pendingConfirmation?.title).toBe('Discard this meow?');
-});
+    expect(services.dialogs.pendingConfirmation?.title).toBe('Discard this meow?');
+  },
+);
 
 test('does not keep recording when the app left the foreground during the start', async () => {
   AppState.currentState = 'background';

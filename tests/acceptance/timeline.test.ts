@@ -63,6 +63,15 @@ describe('day headers', () => {
     expect(getDayHeaders()).toEqual(['Yesterday']);
   });
 
+  test('refresh at midnight while the app is open', async () => {
+    await launchWithTimes(['2027-01-10T08:00']);
+
+    skipTime(12 * 3_600_000);
+    await advanceTime(10_000);
+
+    expect(getDayHeaders()).toEqual(['Yesterday']);
+  });
+
   test('agree with the row times after a time zone change', async () => {
     await launchWithTimes(['2027-01-10T11:00', '2027-01-10T03:00']);
 

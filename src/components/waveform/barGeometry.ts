@@ -1,5 +1,5 @@
 export const BAR_WIDTH = 2;
-export const BAR_PITCH = 3;
+const BAR_PITCH = 3;
 
 export function getBarCount(width: number): number {
   'worklet';

@@ -9,14 +9,12 @@ import { HeaderButton, HeaderButtonGroup } from '@/components/HeaderButton';
 import { PermissionExplainer } from '@/components/PermissionExplainer';
 import { Screen } from '@/components/Screen';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/utils/doubleTap';
 import { playHaptic } from '@/utils/haptics';
 
 import { ImportProgress } from './ImportProgress';
 import { RecordingMeter } from './RecordingMeter';
 import { useCapture } from './useCapture';
-
-/** A second tap within this time is part of a double tap, and does not stop the recording. */
-const DOUBLE_TAP_INTERVAL_MS = 350;
 
 const renderCloseButton = () => (
   <HeaderButtonGroup>

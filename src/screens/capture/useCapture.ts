@@ -139,8 +139,11 @@ export function useCapture(): Capture {
     }
   };
 
-  const start = (source: AudioSource) =>
-    runCapture(source, source === 'mic' ? captureMicrophone : captureVideo);
+  const start = async (source: AudioSource) => {
+    if (unstoredRecording && !(await dialogs.confirm(DISCARD_DRAFT))) return;
+    setUnstoredRecording(null);
+    await runCapture(source, source === 'mic' ? captureMicrophone : captureVideo);
+  };
 
   const retryRecording = () =>
     unstoredRecording ? runCapture('mic', () => storeRecording(unstoredRecording)) : start('mic');

@@ -25,7 +25,7 @@ import { playHaptic } from '@/utils/haptics';
 
 import { PhotoField } from './PhotoField';
 
-type Props = { cat: Pick<Cat, 'id' | 'name' | 'photoUri' | 'joinedAt'> };
+type Props = { cat: Omit<Cat, 'createdAt'> };
 
 export function CatForm({ cat }: Props): ReactNode {
   const dispatch = useAppDispatch();
@@ -41,7 +41,7 @@ export function CatForm({ cat }: Props): ReactNode {
   const [isSubmitted, setIsSubmitted] = useState(false);
 
   const nameError = validateCatName(name);
-  const dateError = joinedAt === cat.joinedAt ? null : validateJoinedDate(joinedAt, new Date());
+  const dateError = validateJoinedDate(joinedAt, new Date(), cat.joinedAt);
   const hasChanges = name !== cat.name || joinedAt !== cat.joinedAt || photo.type !== 'keep';
   const releaseGuard = useLeaveGuard(hasChanges, () => dialogs.confirm(DISCARD_CHANGES));
 

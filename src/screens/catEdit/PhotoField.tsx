@@ -16,7 +16,7 @@ import { spacing } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 
 type Props = {
-  cat: Pick<Cat, 'id' | 'name' | 'photoUri'>;
+  cat: Omit<Cat, 'createdAt'>;
   photo: PhotoChange;
   onChange: (photo: PhotoChange) => void;
 };

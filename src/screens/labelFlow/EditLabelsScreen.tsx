@@ -28,6 +28,7 @@ export function EditLabelsScreen({
       playableClip={playableClip}
       labels={labels}
       firstStep={firstStep}
+      storedTime={occurredAt}
       hasUnsavedChanges={!shallowEqual(labels, savedLabels)}
       onChange={(changes) => setLabels({ ...labels, ...changes })}
       onSave={() => dispatch(updateEntryLabels(entry.id, labels))}

@@ -21,6 +21,7 @@ import { playHaptic } from '@/utils/haptics';
 import { CatStep } from './CatStep';
 import { ClipStrip } from './ClipStrip';
 import { MeaningStep } from './MeaningStep';
+import { SaveButton } from './SaveButton';
 import { SceneStep } from './SceneStep';
 import { StepIndicator } from './StepIndicator';
 
@@ -34,6 +35,8 @@ type Props = {
   labels: EntryLabels;
   firstStep: LabelStep;
   isDateFromVideo?: boolean;
+  /** The `occurredAt` of the entry that is being edited. */
+  storedTime?: string;
   /** For an existing entry: each step offers Save, and leaving asks first. */
   hasUnsavedChanges?: boolean;
   onChange: (changes: Partial<EntryLabels>) => void;
@@ -49,6 +52,7 @@ export function LabelFlow({
   labels,
   firstStep,
   isDateFromVideo,
+  storedTime,
   hasUnsavedChanges = false,
   onChange,
   onSave,
@@ -67,7 +71,7 @@ export function LabelFlow({
 
   const step = LABEL_STEPS[stepIndex];
   const sceneError = validateScene(labels.scene);
-  const timeError = validateEventTime(labels.occurredAt, new Date());
+  const timeError = validateEventTime(labels.occurredAt, new Date(), storedTime);
   const isValid = {
     cat: cat !== undefined,
     meaning: meaning !== undefined && !isAddingLabel,
@@ -115,12 +119,15 @@ export function LabelFlow({
       footer={
         <>
           <ErrorNotice message={errorMessage} />
-          <Button
-            label={isLastStep ? 'Save' : 'Next'}
-            isDisabled={!isValid[step]}
-            isPending={isPending}
-            onPress={isLastStep ? handleSave : () => showStep(stepIndex + 1)}
-          />
+          {isLastStep ? (
+            <SaveButton isDisabled={!isValid.scene} isPending={isPending} onPress={handleSave} />
+          ) : (
+            <Button
+              label="Next"
+              isDisabled={!isValid[step]}
+              onPress={() => showStep(stepIndex + 1)}
+            />
+          )}
         </>
       }
     >

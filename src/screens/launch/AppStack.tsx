@@ -9,7 +9,6 @@ import { useAppStateChange } from '@/hooks/useAppStateChange';
 import { usePlayback } from '@/hooks/usePlayback';
 import { useServices } from '@/hooks/useServices';
 import { useAppDispatch } from '@/store/hooks';
-
 import { usePalette } from '@/theme/usePalette';
 import { getErrorMessage } from '@/utils/errorMessages';
 

@@ -15,7 +15,7 @@ import { spacing } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 import { formatDuration } from '@/utils/format';
 
-const DATE_COLUMN_WIDTH = 94;
+const DATE_COLUMN_WIDTH = 102;
 
 type Props = { entry: Entry; color: string; isFirst: boolean; isLast: boolean };
 
@@ -26,7 +26,8 @@ export const ClipRow = memo(function ClipRow({ entry, color, isFirst, isLast }: 
   const clip = useEntryClip(entry);
   const occurredAt = new Date(entry.occurredAt);
   const day = formatShortDay(occurredAt);
-  const subject = `${day} at ${formatTime(occurredAt)}`;
+  const time = formatTime(occurredAt);
+  const subject = `${day} at ${time}`;
   const duration = formatDuration(entry.durationMs);
 
   return (
@@ -37,10 +38,10 @@ export const ClipRow = memo(function ClipRow({ entry, color, isFirst, isLast }: 
           onPress={() => router.navigate(`/entries/${entry.id}`)}
           style={styles.link}
         >
-          <View style={{ minWidth: DATE_COLUMN_WIDTH * fontScale }}>
+          <View style={{ width: DATE_COLUMN_WIDTH * fontScale, maxWidth: '75%' }}>
             <AppText variant="control">{day}</AppText>
-            <AppText variant="caption" isMuted isNumeric>
-              {duration}
+            <AppText variant="caption" isMuted>
+              {time} · {duration}
             </AppText>
           </View>
           <View style={styles.waveform}>

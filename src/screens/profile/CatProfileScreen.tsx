@@ -62,12 +62,6 @@ export function CatProfileScreen({ cat }: { cat: Cat }): ReactNode {
     </HeaderButtonGroup>
   );
 
-  // Deleting thousands of entries takes seconds.
-  if (isDeleting)
-    return (
-      <ActivityIndicator aria-label={`Deleting ${cat.name}`} size="large" style={styles.progress} />
-    );
-
   return (
     <>
       <Stack.Screen options={{ headerRight: isDeleting ? undefined : renderActions }} />
@@ -95,7 +89,7 @@ export function CatProfileScreen({ cat }: { cat: Cat }): ReactNode {
               {entries.length > 0 ? (
                 <RankingCard catId={cat.id} entries={entries} />
               ) : (
-                <NoEntriesCard catName={cat.name} />
+                <NoEntriesCard cat={cat} />
               )}
             </View>
           }

@@ -76,6 +76,15 @@ test('resolves to the file after the recorder stopped by itself', async () => {
   await expect(recording.stop()).resolves.toBe('file:///cache/recording-0.m4a');
 });
 
+test('resolves to the file when the recorder finishes twice', async () => {
+  const { recording, recorder } = await startRecording();
+  const expectedUri = recorder.uri;
+  recorder.finish();
+  recorder.finish();
+
+  await expect(recording.stop()).resolves.toBe(expectedUri);
+});
+
 test('releases the recorder on stop', async () => {
   const { recording, recorder } = await startRecording();
 

@@ -95,6 +95,12 @@ export async function press(name: string | RegExp) {
   await advanceTime();
 }
 
+/** Presses a button that opens the last label step, and waits until its Save is enabled. */
+export async function openSceneStep(name: string | RegExp = 'Next') {
+  await press(name);
+  await advanceTime(400);
+}
+
 export async function choose(name: string) {
   fireEvent.press(screen.getByRole('radio', { name }));
   await advanceTime();

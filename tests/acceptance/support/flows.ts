@@ -13,6 +13,7 @@ import {
   getButton,
   launchApp,
   NOW,
+  openSceneStep,
   press,
   services,
   skipTime,
@@ -103,7 +104,7 @@ export async function chooseLabels({ cat = 'Miso', meaning = 'Hungry', scene = '
   await choose(cat);
   await press('Next');
   await choose(meaning);
-  await press('Next');
+  await openSceneStep();
   typeText('Scene (optional)', scene);
 }
 
