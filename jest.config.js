@@ -35,7 +35,9 @@ const createPlatformProject = (platform) => ({
 });
 
 module.exports = {
-  testTimeout: 60_000,
+  // With an empty cache, the first test of a file also compiles the app.
+  testTimeout: 180_000,
+  maxWorkers: '100%',
   projects: [
     {
       ...sharedOptions,
