@@ -14,13 +14,13 @@ test('first launch', async ({ preview, page, press, capture }) => {
   await press('Back');
   await capture('cat-edit-unsaved-changes');
   await press('Keep editing');
-  for (const [condition, action] of [
-    ['cameraDenied', 'Take photo'],
-    ['libraryDenied', 'Choose from library'],
+  for (const [source, action] of [
+    ['camera', 'Take photo'],
+    ['library', 'Choose from library'],
   ] as const) {
-    await preview.setCondition(condition);
+    await preview.setCondition(`${source}Denied`);
     await press(action);
-    await capture(`cat-edit-${condition}`);
+    await capture(`cat-edit-${source}-denied`);
     await press('Not now');
   }
   await press('Save');
@@ -154,4 +154,17 @@ test('longest text', async ({ preview, page, press, capture }) => {
   await press(/^Old Tom/);
   await press('7 days', 'radio');
   await capture('profile-empty-period');
+});
+
+test('unexpected error', async ({ preview, page, capture, browserProblems }) => {
+  await page.addInitScript(() => {
+    Intl.DateTimeFormat = function () {
+      throw new Error('Simulated rendering error');
+    } as never;
+  });
+  await preview.open('sample');
+  await page.getByText('Something went wrong').waitFor();
+  await page.addStyleTag({ content: '#error-overlay, #error-toast { display: none }' });
+  await capture('launch-unexpected-error');
+  browserProblems.length = 0;
 });

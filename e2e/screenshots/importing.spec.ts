@@ -22,6 +22,12 @@ test('import states', async ({ preview, page, press, capture }) => {
   await preview.setCondition('libraryDenied', false);
   await preview.reload();
 
+  const chooser = page.waitForEvent('filechooser');
+  await press('Import from video');
+  await chooser;
+  await capture('import-opening');
+  await preview.reload();
+
   for (const [name, createVideo, message] of FAILING_VIDEOS) {
     await pickFile(page, 'Import from video', await createVideo());
     await page.getByText(message).waitFor();

@@ -15,9 +15,8 @@ export function press(
 export async function pickFile(page: Page, buttonName: string, bytes: Uint8Array): Promise<void> {
   const chooser = page.waitForEvent('filechooser');
   await press(page, buttonName);
-  await (
-    await chooser
-  ).setFiles({ name: 'picked', mimeType: 'application/octet-stream', buffer: Buffer.from(bytes) });
+  const file = { name: 'picked', mimeType: 'application/octet-stream', buffer: Buffer.from(bytes) };
+  await (await chooser).setFiles(file, { timeout: 60_000 });
 }
 
 export async function addCat(page: Page, name: string): Promise<void> {

@@ -16,9 +16,9 @@ type Props = { cat: Pick<Cat, 'id' | 'name' | 'photoUri' | 'sortOrder'>; size: n
 
 // Ordered so that cats added one after another get distant hues.
 const COLOR_KEYS = [
-  'hungry',
   'wants_to_go_out',
   'scared',
+  'hungry',
   'wants_attention',
   'wants_water',
   'greeting',

@@ -116,7 +116,7 @@ function Expansion({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingRight: GUTTER },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingRight: GUTTER },
   link: {
     flex: 1,
     alignSelf: 'stretch',
@@ -125,7 +125,7 @@ const styles = StyleSheet.create({
     paddingLeft: GUTTER,
   },
   labels: { flex: 1, gap: ROW_LINE_GAP, marginLeft: spacing.md },
-  stackedTiming: { alignItems: 'flex-end', gap: 2, marginLeft: spacing.sm },
+  stackedTiming: { alignItems: 'flex-end', gap: 2, marginLeft: spacing.xs },
   inlineTiming: { flexDirection: 'row', gap: spacing.sm },
   time: { flexShrink: 1 },
   expansion: { overflow: 'hidden', paddingLeft: ROW_TEXT_INSET, paddingRight: GUTTER },
