@@ -14,6 +14,8 @@ const AVAILABLE_BYTES = 32 * 2 ** 30;
 
 /** A scenario's initial files, overlaid with the changes that are persisted in `changeStore`. */
 export class PreviewFileSystem implements FileSystem {
+  private readonly pendingChanges: FileChange[] = [];
+  private pendingCommit: Promise<void> | null = null;
   readonly cacheDirectories = [CACHE_DIRECTORY];
   private readonly objectUrls = new WeakMap<Blob, string>();
 
@@ -128,9 +130,16 @@ export class PreviewFileSystem implements FileSystem {
     return this.commitChanges([[path, { blob, modifiedTime: Date.now() }]]);
   }
 
-  private async commitChanges(changes: FileChange[]): Promise<void> {
-    await setMany(changes, this.changeStore);
-    this.applyChanges(changes);
+  /** Changes from one synchronous run share a transaction: deleting a cat can make thousands. */
+  private commitChanges(changes: FileChange[]): Promise<void> {
+    this.pendingChanges.push(...changes);
+    this.pendingCommit ??= Promise.resolve().then(async () => {
+      const batch = this.pendingChanges.splice(0);
+      this.pendingCommit = null;
+      await setMany(batch, this.changeStore);
+      this.applyChanges(batch);
+    });
+    return this.pendingCommit;
   }
 
   private applyChanges(changes: FileChange[]): void {

@@ -158,9 +158,11 @@ test('longest text', async ({ preview, page, press, capture }) => {
 
 test('unexpected error', async ({ preview, page, capture, browserProblems }) => {
   await page.addInitScript(() => {
-    Intl.DateTimeFormat = function () {
-      throw new Error('Simulated rendering error');
-    } as never;
+    Object.defineProperty(Intl.DateTimeFormat.prototype, 'format', {
+      value() {
+        throw new Error('Simulated rendering error');
+      },
+    });
   });
   await preview.open('sample');
   await page.getByText('Something went wrong').waitFor();
