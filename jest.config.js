@@ -38,6 +38,8 @@ module.exports = {
   // With an empty cache, the first test of a file also compiles the app.
   testTimeout: 180_000,
   maxWorkers: '100%',
+  // A worker with a large heap needs longer to exit than Jest waits for it.
+  workerIdleMemoryLimit: '400MB',
   projects: [
     {
       ...sharedOptions,
