@@ -26,6 +26,9 @@ export const test = previewTest.extend<Fixtures>({
       if (waitsForAnimations) await page.waitForTimeout(ANIMATION_TIME_MS);
       for (const colorScheme of ['light', 'dark'] as const) {
         await page.emulateMedia({ colorScheme });
+        // The app receives the change with the next frame, and renders it before the one after.
+        for (let frameIndex = 0; frameIndex < 3; frameIndex++)
+          await page.evaluate(() => new Promise(requestAnimationFrame));
         await page.waitForTimeout(150);
         const fileName = `${name}-${colorScheme}.png`;
         await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, project.name, fileName) });

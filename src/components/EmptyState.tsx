@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import type { Message } from '@/services/types';
 import type { IconName } from '@/theme/icons';
 import { spacing } from '@/theme/metrics';
@@ -15,11 +16,9 @@ type Props = Message & {
   children?: ReactNode;
 };
 
-const MIN_REGULAR_HEIGHT = 700;
-
 /** An illustration with an explanation, for empty, permission and error states. */
 export function EmptyState({ title, body, expression, badge, children }: Props): ReactNode {
-  const isShortScreen = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  const isShortScreen = useIsShortScreen();
   return (
     <View style={[styles.container, isShortScreen && styles.shortContainer]}>
       <CatIllustration size={isShortScreen ? 84 : 156} expression={expression} badge={badge} />

@@ -84,7 +84,7 @@ export function Overview({ envelope, ranges, width }: Props): ReactNode {
             endMs={totalMs}
             width={barsWidth}
             height={26}
-            color={palette.unplayed}
+            color={palette.secondaryText}
           />
         </View>
         <Animated.View style={[styles.frame, { borderColor: palette.text }, frameStyle]} />
@@ -107,7 +107,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: PADDING,
     borderRadius: radius.inset,
   },
-  selection: { position: 'absolute', top: 6, bottom: 6, opacity: 0.28, borderRadius: radius.bar },
+  selection: { position: 'absolute', top: 6, bottom: 6, opacity: 0.2, borderRadius: radius.bar },
   frame: {
     position: 'absolute',
     top: 1,

@@ -16,6 +16,7 @@ import { getInitialSelection, getLengthMs, validateSelection } from '@/domain/se
 import type { Draft } from '@/domain/types';
 import { useConfirmedTask } from '@/hooks/useConfirmedTask';
 import { useFocusGuard } from '@/hooks/useFocusGuard';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useServices } from '@/hooks/useServices';
 import { useTask } from '@/hooks/useTask';
 import { useAppDispatch } from '@/store/hooks';
@@ -42,6 +43,7 @@ export function TrimScreen({ draft }: { draft: Draft }): ReactNode {
   const { runTask, isPending, errorMessage } = useTask();
   const envelopeState = useEnvelope(draft);
   const ranges = useTrimRanges(draft);
+  const isShortScreen = useIsShortScreen();
   const waveformHeight = getWaveformHeight(useWindowDimensions().height);
 
   const { selection, applySelection } = ranges;
@@ -96,9 +98,9 @@ export function TrimScreen({ draft }: { draft: Draft }): ReactNode {
           ),
         }}
       />
-      <View accessible style={styles.length}>
+      <View accessible style={[styles.length, isShortScreen && styles.shortLength]}>
         <AppText
-          variant="timer"
+          variant={isShortScreen ? 'title' : 'timer'}
           isNumeric
           color={selectionError ? palette.destructive : palette.text}
         >
@@ -129,7 +131,12 @@ export function TrimScreen({ draft }: { draft: Draft }): ReactNode {
           onPress={() => envelope && applySelection(findLoudestPart(envelope, draft.totalMs))}
           style={styles.shortcut}
         />
-        <PlayButton clip={clip} subject="selection" color={palette.text} size={64} />
+        <PlayButton
+          clip={clip}
+          subject="selection"
+          color={palette.text}
+          size={isShortScreen ? 48 : 64}
+        />
         <Button
           label={draft.totalMs > MAX_CLIP_MS ? `First ${MAX_CLIP_MS / 1000} s` : 'Select all'}
           variant="neutral"
@@ -143,8 +150,9 @@ export function TrimScreen({ draft }: { draft: Draft }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingBottom: spacing.xs },
+  content: { gap: spacing.sm, paddingBottom: spacing.xs },
   length: { alignItems: 'center', paddingVertical: spacing.sm },
+  shortLength: { paddingVertical: 0 },
   steppers: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingTop: spacing.sm },
   shortcut: { flex: 1, paddingHorizontal: spacing.xs },
