@@ -7,10 +7,8 @@ import { HeaderButton, HeaderButtonGroup } from '@/components/HeaderButton';
 import { HeaderTitle } from '@/components/HeaderTitle';
 import { useAppStateChange } from '@/hooks/useAppStateChange';
 import { usePlayback } from '@/hooks/usePlayback';
-import { useServices } from '@/hooks/useServices';
 import { useAppDispatch } from '@/store/hooks';
 import { usePalette } from '@/theme/usePalette';
-import { getErrorMessage } from '@/utils/errorMessages';
 
 const getSurfaceOptions = (backgroundColor: string) => ({
   headerStyle: { backgroundColor },
@@ -84,11 +82,9 @@ function usePlaybackLifecycle() {
 /** Runs the checks that list directories, after the first paint. */
 function useLaunchChecks() {
   const dispatch = useAppDispatch();
-  const { dialogs } = useServices();
+
   useEffect(() => {
-    const timer = setTimeout(() => {
-      dispatch(runLaunchChecks()).catch((error) => dialogs.showMessage(getErrorMessage(error)));
-    });
+    const timer = setTimeout(() => void dispatch(runLaunchChecks()));
     return () => clearTimeout(timer);
-  }, [dialogs, dispatch]);
+  }, [dispatch]);
 }
