@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useMessageAnnouncement } from '@/hooks/useAnnouncement';
 import type { Message } from '@/services/types';
 import { radius, spacing } from '@/theme/metrics';
 import { getTint } from '@/theme/palettes';
@@ -13,7 +13,7 @@ import { Icon } from './Icon';
 /** A failed operation, shown beside the button that retries it. */
 export function ErrorNotice({ message }: { message: Message | null }): ReactNode {
   const palette = usePalette();
-  useAnnouncement(message && `${message.title}. ${message.body}`);
+  useMessageAnnouncement(message);
   if (!message) return null;
   return (
     <View

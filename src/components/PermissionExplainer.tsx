@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useMessageAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppStateChange } from '@/hooks/useAppStateChange';
 import { useServices } from '@/hooks/useServices';
 import { useTask } from '@/hooks/useTask';
@@ -41,7 +41,7 @@ export function PermissionExplainer({ permission, onGranted, children }: Props):
   const recheck = useTask();
   const settings = useTask();
   const explanation = EXPLANATIONS[permission];
-  useAnnouncement(`${explanation.title}. ${explanation.body}`);
+  useMessageAnnouncement(explanation);
 
   useAppStateChange((isActive) => {
     if (!isActive) return;

@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { HeaderButton, HeaderButtonGroup } from '@/components/HeaderButton';
 import { PermissionExplainer } from '@/components/PermissionExplainer';
 import { Screen } from '@/components/Screen';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useMessageAnnouncement } from '@/hooks/useAnnouncement';
 import { DOUBLE_TAP_INTERVAL_MS } from '@/utils/doubleTap';
 import { playHaptic } from '@/utils/haptics';
 
@@ -27,9 +27,7 @@ export function CaptureScreen({ startsImmediately }: { startsImmediately: boolea
   const startTapTime = useRef(0);
   const isRecording = state.phase === 'recording' || state.phase === 'finishing';
   const isImporting = state.phase === 'picking' || state.phase === 'importing';
-  useAnnouncement(
-    state.phase === 'failed' ? `${state.message.title}. ${state.message.body}` : null,
-  );
+  useMessageAnnouncement(state.phase === 'failed' ? state.message : null);
 
   const startRecording = () => {
     startTapTime.current = Date.now();
